@@ -1,0 +1,7 @@
+packages:
+  - apps/*
+  - packages/*
+
+# Every binary we need ships inside its package, so no install script has to run.
+onlyBuiltDependencies: []
+ignoreDepScripts: true
