@@ -1,0 +1,7 @@
+import { inTurn } from './in-turn';
+import type { Tabs } from './types';
+
+export const tabs: Tabs = {
+  exclusively: inTurn,
+  onStorageChange: () => () => {},
+};
