@@ -12,7 +12,27 @@ const config: ExpoConfig = {
   android: { package: appId },
   web: { output: 'single' },
   experiments: { baseUrl: '/app', reactCompiler: true, typedRoutes: true },
-  plugins: [['expo-router', { asyncRoutes: { web: true } }]],
+  plugins: [
+    ['expo-router', { asyncRoutes: { web: true } }],
+    [
+      'expo-camera',
+      {
+        cameraPermission:
+          'Lifts and weigh-ins are filmed in the app, so that a judge can verify them.',
+        microphonePermission: 'Your videos keep their sound. You can also film without it.',
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      'expo-media-library',
+      {
+        savePhotosPermission: 'Each lift you film is saved to your photos in full quality.',
+        granularPermissions: [],
+      },
+    ],
+    'expo-background-task',
+    'expo-notifications',
+  ],
 };
 
 export default config;

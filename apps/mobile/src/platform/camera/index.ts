@@ -1,0 +1,3 @@
+export { cameraPermissions } from './permissions';
+export type { Camcorder, CameraAccess, Footage } from './types';
+export { Viewfinder } from './viewfinder';
