@@ -1,0 +1,73 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { RECORD_DAYS } from '../submissions/deadlines';
+import type { SubmissionKind } from '../submissions/kinds';
+
+export interface VerifiedRecord {
+  kind: SubmissionKind;
+  kg: number;
+  /** When the take was filmed, which orders weigh-ins however they were judged. */
+  recordedAt: Date;
+  verifiedAt: Date;
+  expiresAt: Date;
+}
+
+/** 90 × 24 hours, so no change of clocks stretches a record. */
+export function expiryOf(verifiedAt: Date): Date {
+  return new Date(verifiedAt.getTime() + RECORD_DAYS * millisecondsInDay);
+}
+
+export function hasLapsed(expiresAt: Date, now: Date): boolean {
+  return expiresAt <= now;
+}
+
+/** Rounded up: a record with an hour to go has one day left. */
+export function daysLeft(expiresAt: Date, now: Date): number {
+  return Math.max(0, Math.ceil((expiresAt.getTime() - now.getTime()) / millisecondsInDay));
+}
+
+type Order = (a: VerifiedRecord, b: VerifiedRecord) => number;
+
+const lastToExpire: Order = (a, b) => b.expiresAt.getTime() - a.expiresAt.getTime();
+const heaviest: Order = (a, b) => b.kg - a.kg || lastToExpire(a, b);
+const lastRecorded: Order = (a, b) =>
+  b.recordedAt.getTime() - a.recordedAt.getTime() || lastToExpire(a, b) || b.kg - a.kg;
+
+function unexpired(
+  records: readonly VerifiedRecord[],
+  kind: SubmissionKind,
+  now: Date,
+): VerifiedRecord[] {
+  return records.filter((record) => record.kind === kind && !hasLapsed(record.expiresAt, now));
+}
+
+/** The record that counts: the heaviest unexpired lift, or the unexpired weigh-in filmed last. */
+export function currentRecord(
+  records: readonly VerifiedRecord[],
+  kind: SubmissionKind,
+  now: Date,
+): VerifiedRecord | undefined {
+  return unexpired(records, kind, now).sort(kind === 'bodyweight' ? lastRecorded : heaviest)[0];
+}
+
+/** The current record or, when all of a kind have lapsed, the one that counted last. */
+export function shownRecord(
+  records: readonly VerifiedRecord[],
+  kind: SubmissionKind,
+  now: Date,
+): VerifiedRecord | undefined {
+  const [last] = records.filter((record) => record.kind === kind).sort(lastToExpire);
+  if (!last) return undefined;
+  const lastValidMoment = Math.min(now.getTime(), last.expiresAt.getTime() - 1);
+  return currentRecord(records, kind, new Date(lastValidMoment));
+}
+
+/** What orders a tie. Repeating a lift renews it without giving up the earlier place. */
+export function heldSince(
+  records: readonly VerifiedRecord[],
+  current: VerifiedRecord,
+  now: Date,
+): Date {
+  if (current.kind === 'bodyweight') return current.verifiedAt;
+  const equals = unexpired(records, current.kind, now).filter(({ kg }) => kg === current.kg);
+  return new Date(Math.min(...equals.map(({ verifiedAt }) => verifiedAt.getTime())));
+}
