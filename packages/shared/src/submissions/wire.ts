@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { approvalEffectSchema } from '../scoring/wire';
 import { loadSchema } from '../weights';
 import { claimFault } from './claim';
 import { SUBMISSION_KINDS } from './kinds';
@@ -52,6 +53,8 @@ export const submissionSchema = z.object({
   judgeNote: z.string().nullable(),
   /** Seconds into the video of the frame that shows the reason. */
   judgeFrameAt: z.number().nullable(),
+  /** What its approval moved. */
+  effect: approvalEffectSchema.nullable(),
   expiryCause: z.enum(EXPIRY_CAUSES).nullable(),
   /** Why the server refused the file, fit to show. */
   refusal: z.string().nullable(),
