@@ -65,3 +65,24 @@ const light: Palette = {
 };
 
 export const palettes: Record<Scheme, Palette> = { dark, light };
+
+// Equipment has the same colours in any light.
+
+export const platformLights = {
+  board: '#1E1E24',
+  waiting: '#3A3A46',
+  good: '#FFFFFF',
+  'no-lift': '#FF4D55',
+} as const;
+
+export const plateColors = {
+  red: { fill: '#D92D36', ink: '#FFFFFF' },
+  blue: { fill: '#2468DB', ink: '#FFFFFF' },
+  yellow: { fill: '#F7C92E', ink: '#111114' },
+  green: { fill: '#15833F', ink: '#FFFFFF' },
+  white: { fill: '#F5F5F7', ink: '#111114' },
+  black: { fill: '#34343E', ink: '#FFFFFF' },
+  chrome: { fill: '#B9BCC6', ink: '#111114' },
+} as const;
+
+export const steel = { shaft: '#7C7F8A', sleeve: '#9EA1AC', edge: '#80808066' } as const;

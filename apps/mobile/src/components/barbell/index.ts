@@ -1,0 +1,2 @@
+export { Barbell } from './barbell';
+export { PlateButton, PlateList } from './plates';
