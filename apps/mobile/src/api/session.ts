@@ -15,11 +15,11 @@ export interface Session {
 interface SessionState {
   /** Undefined until storage has been read. */
   session: Session | null | undefined;
-  /** The server ended the last session; the user did not ask to leave. */
-  expired: boolean;
+  /** How the last session ended: by the user's choice, or by the server's refusal. */
+  ended?: 'signed-out' | 'expired';
 }
 
-export const useSession = create<SessionState>(() => ({ session: undefined, expired: false }));
+export const useSession = create<SessionState>(() => ({ session: undefined }));
 
 async function reload(): Promise<Session | null> {
   const stored = await secureStore.read(KEY);
@@ -28,9 +28,9 @@ async function reload(): Promise<Session | null> {
   return session;
 }
 
-async function store(session: Session | null, expired = false): Promise<void> {
+async function store(session: Session | null, ended?: SessionState['ended']): Promise<void> {
   await (session ? secureStore.write(KEY, JSON.stringify(session)) : secureStore.remove(KEY));
-  useSession.setState({ session, expired });
+  useSession.setState({ session, ended });
 }
 
 /** Works before anything has rendered, as in a background task. */
@@ -53,7 +53,7 @@ export function beginSession({ userId, token, refreshToken }: Session): Promise<
 
 /** Forgets the session on this device. The user's queued work stays for their next sign-in. */
 export function endSession(): Promise<void> {
-  return tabs.exclusively(KEY, () => store(null));
+  return tabs.exclusively(KEY, () => store(null, 'signed-out'));
 }
 
 /** Follows sign-ins, refreshes and sign-outs made in other tabs. */
@@ -91,7 +91,7 @@ async function renew(refused: Session): Promise<Session> {
   } catch (error) {
     // Only a refusal ends the session. After a lost reply the same refresh token is tried again.
     if (!(error instanceof ApiError && error.status === 401)) throw error;
-    await store(null, true);
+    await store(null, 'expired');
     throw new ApiError(SIGNED_OUT);
   }
 }
@@ -99,6 +99,6 @@ async function renew(refused: Session): Promise<Session> {
 /** Ends a session that the server refused straight after renewing it. */
 export function expireSession(refused: Session): Promise<void> {
   return tabs.exclusively(KEY, async () => {
-    if ((await reload())?.token === refused.token) await store(null, true);
+    if ((await reload())?.token === refused.token) await store(null, 'expired');
   });
 }

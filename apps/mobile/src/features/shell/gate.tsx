@@ -1,0 +1,67 @@
+import { useQuery } from '@tanstack/react-query';
+import { Redirect, useUnstableGlobalHref, type Href } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useReadyUserId, useSession } from '@/api';
+import { Button, Loaded, Screen } from '@/components/ui';
+import { accountQuery } from '@/features/account/me';
+import { signOut } from '@/features/account/sign-out';
+
+type Stage = 'visitor' | 'newcomer' | 'member';
+
+interface GateProps {
+  admits: Stage;
+  children: ReactNode;
+}
+
+/** Shows its children to people at one stage, and sends the others to where they belong. */
+export function Gate({ admits, children }: GateProps): ReactNode {
+  const userId = useReadyUserId();
+  if (userId === undefined) return null;
+  if (userId === null)
+    return admits === 'visitor' ? children : <Detour from={admits} to="visitor" />;
+  return (
+    <AccountGate key={userId} admits={admits}>
+      {children}
+    </AccountGate>
+  );
+}
+
+function AccountGate({ admits, children }: GateProps): ReactNode {
+  const account = useQuery(accountQuery);
+  if (!account.data) {
+    const stuck = account.isError || account.isPaused;
+    return (
+      <Screen
+        width="form"
+        footer={stuck && <Button label="Sign out" variant="plain" onPress={() => void signOut()} />}
+      >
+        <Loaded query={account}>{() => null}</Loaded>
+      </Screen>
+    );
+  }
+
+  const stage = account.data.user.handle === null ? 'newcomer' : 'member';
+  return stage === admits ? children : <Detour from={admits} to={stage} />;
+}
+
+/** The link that someone followed before they could be let in. */
+let wanted: Href | undefined;
+
+function Detour({ from, to }: { from: Stage; to: Stage }): ReactNode {
+  const here = useUnstableGlobalHref() as Href;
+  const left = useSession((state) => state.ended === 'signed-out');
+  const [origin] = useState(here);
+  const [destination] = useState(() => destinationFor(to));
+
+  useEffect(() => {
+    if (to === 'member') wanted = undefined;
+    else if (from === 'member') wanted = left ? undefined : origin;
+  }, [from, to, left, origin]);
+
+  return <Redirect href={destination} />;
+}
+
+function destinationFor(stage: Stage): Href {
+  if (stage === 'member') return wanted ?? '/';
+  return stage === 'visitor' ? '/welcome' : '/setup';
+}
