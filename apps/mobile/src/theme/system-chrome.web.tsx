@@ -35,8 +35,11 @@ export function SystemChrome(): ReactNode {
     [data-feedback='fade']:active { opacity: 0.6; }
 
     [data-glide] { transition: ${motion.change}ms ease-out; transition-property: transform, left, width, background-color; }
+    [data-rise] { animation: rise ${motion.change}ms ease-out; }
+    @keyframes rise { from { translate: 0 16px; } }
 
     @media (prefers-reduced-motion: reduce) {
+      [data-rise] { animation: none; }
       [data-feedback], [data-glide] { transition: none; }
       [data-feedback='shrink']:active { scale: none; opacity: 0.7; }
     }

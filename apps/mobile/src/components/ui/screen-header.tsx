@@ -1,6 +1,7 @@
 import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { usePageTitle } from '@/platform/page-title';
 import { space } from '@/theme';
 import { IconButton } from './button';
 import { Text } from './text';
@@ -19,6 +20,7 @@ export function goBack(fallback: Href): void {
 }
 
 export function ScreenHeader({ title, subtitle, back, actions }: ScreenHeaderProps): ReactNode {
+  usePageTitle(title);
   return (
     <View style={styles.header}>
       {back && (

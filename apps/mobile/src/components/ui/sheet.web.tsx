@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { FlatList, ScrollView, View } from 'react-native';
-import { makeStyles, radius, space, useBreakpoints } from '@/theme';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import { radius, space, useBreakpoints } from '@/theme';
 import { Overlay } from './overlay';
 import { sheetStyles, SheetTitle, type ListSheetProps, type SheetProps } from './sheet-parts';
 
@@ -43,7 +43,6 @@ function Panel({
   tall,
   children,
 }: SheetProps & { tall?: boolean }): ReactNode {
-  const styles = useStyles();
   const { wide } = useBreakpoints();
   if (!open) return null;
   return (
@@ -64,11 +63,11 @@ function Panel({
   );
 }
 
-const useStyles = makeStyles(() => ({
+const styles = StyleSheet.create({
   panel: { maxHeight: '92%', paddingTop: space.sm, overflow: 'hidden' },
   floating: { maxWidth: 480, borderRadius: radius.sheet },
   docked: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
   tallFloating: { height: 680 },
   tallDocked: { height: '92%' },
   footer: { paddingBottom: space.lg },
-}));
+});
