@@ -1,0 +1,9 @@
+import type { OperatorCommand } from '../core/operator-command';
+import { accountCommands } from '../modules/accounts/accounts.commands';
+import { clockCommand } from './local/clock-command';
+
+export const OPERATOR_COMMANDS: OperatorCommand[] = [
+  // In the order that `vpr --help` lists them.
+  ...accountCommands,
+  clockCommand,
+];

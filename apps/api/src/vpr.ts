@@ -1,0 +1,5 @@
+#!/usr/bin/env node
+import { runProgram } from './cli/program';
+
+process.setSourceMapsEnabled(true);
+await runProgram(process.argv);

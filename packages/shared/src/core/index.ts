@@ -1,0 +1,4 @@
+export * from './limits';
+export * from './refusal';
+export * from './text';
+export * from './time';

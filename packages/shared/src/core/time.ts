@@ -1,0 +1,7 @@
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** Every answer carries the server's time here, so that a device's wrong clock misleads no one. */
+export const SERVER_TIME_HEADER = 'x-server-time';
