@@ -1,21 +1,8 @@
 import { randomBytes } from 'node:crypto';
+import type { Profile, Session } from '../../packages/shared/src/accounts';
 import type { LocalServer } from './server';
 
 export const PASSWORD = 'chalk and patience';
-
-export interface Profile {
-  handle: string;
-  displayName: string;
-  sexCategory: 'male' | 'female';
-  country: string;
-  unit: 'kg' | 'lb';
-}
-
-interface Session {
-  userId: string;
-  token: string;
-  refreshToken: string;
-}
 
 export function uniqueName(prefix: string): string {
   return `${prefix}_${randomBytes(4).toString('hex')}`;
@@ -47,13 +34,7 @@ export class Person {
 
   /** Calls the API as this person and returns the reply's body. A refusal throws. */
   async call<T = unknown>(method: string, path: string, body?: unknown): Promise<T> {
-    let response = await this.fetch(method, path, body, this.session.token);
-    if (response.status === 401) {
-      // Moving the clock ends sessions.
-      this.session = await this.authenticate();
-      response = await this.fetch(method, path, body, this.session.token);
-    }
-    return readReply(response);
+    return readReply(await this.fetch(method, path, body, this.session.token));
   }
 
   private fetch(method: string, path: string, body: unknown, token?: string): Promise<Response> {

@@ -1,6 +1,7 @@
+import type { Session } from '@vpr/shared/accounts';
 import type { AxiosRequestConfig } from 'axios';
 import { ApiError, SIGNED_OUT } from './error';
-import { currentSession, expireSession, renewSession, type Session } from './session';
+import { currentSession, expireSession, renewSession } from './session';
 import { send } from './transport';
 
 export interface CallOptions extends Omit<AxiosRequestConfig, 'url' | 'method'> {

@@ -13,7 +13,6 @@ export {
   endSession,
   useSession,
   useUserId,
-  type Session,
 } from './session';
 export { serverUrl } from './transport';
 export { discardWrite, submitWrite } from './write-queue';

@@ -1,3 +1,4 @@
+import type { Session } from '@vpr/shared/accounts';
 import { create } from 'zustand';
 import { secureStore } from '@/platform/secure-store';
 import { tabs } from '@/platform/tabs';
@@ -5,12 +6,6 @@ import { ApiError, SIGNED_OUT } from './error';
 import { send } from './transport';
 
 const KEY = 'session';
-
-export interface Session {
-  userId: string;
-  token: string;
-  refreshToken: string;
-}
 
 interface SessionState {
   /** Undefined until storage has been read. */

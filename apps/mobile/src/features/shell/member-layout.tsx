@@ -1,4 +1,4 @@
-import { Stack, usePathname } from 'expo-router';
+import { Stack, usePathname, useSegments } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { queryClient } from '@/api';
@@ -24,12 +24,17 @@ function MemberFrame(): ReactNode {
   return (
     <View style={styles.frame}>
       <FreshMe />
-      {wide && <AppRail />}
+      {wide && <Rail />}
       <View style={styles.screen}>
         <Stack screenOptions={{ headerShown: false }} />
       </View>
     </View>
   );
+}
+
+/** Reviewing a video takes the whole window. */
+function Rail(): ReactNode {
+  return useSegments().join('/').endsWith('judge/[id]') ? null : <AppRail />;
 }
 
 /** Tries, records and the role change on the server, so each change of screen asks again. */
