@@ -1,12 +1,15 @@
+import { readFileSync } from 'node:fs';
 import { defineConfig } from 'rolldown';
 
-/** Bundles our own source, the shared rules included, and leaves installed packages outside. */
+const manifest = JSON.parse(readFileSync(new URL('package.json', import.meta.url), 'utf8'));
+const installed = Object.keys({ ...manifest.dependencies, ...manifest.devDependencies });
+
+/** Bundles our source and the shared rules. What the root package installs stays outside. */
 export function nodeBundle(input, dir) {
   return defineConfig({
     input,
     platform: 'node',
-    external: /^(?!@vpr\/|@\/)[@a-z]/,
-    transform: { target: 'node20', decorator: { legacy: true, emitDecoratorMetadata: true } },
+    external: (id) => installed.some((name) => id === name || id.startsWith(`${name}/`)),
     output: { dir, cleanDir: true, sourcemap: true, keepNames: true },
   });
 }

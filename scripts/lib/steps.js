@@ -1,6 +1,7 @@
 import { join, parse } from 'node:path';
 import { precompress } from './precompress.js';
 import { announce, MOBILE, ROOT, run } from './run.js';
+import { writeServiceWorker } from './service-worker.js';
 import { whenStale } from './stale.js';
 
 const PNPM = 'pnpm@10.34.11';
@@ -32,13 +33,14 @@ export function buildServer() {
 
 export function buildWebApp() {
   const own = [
-    ...['src', 'assets', 'public', 'modules', 'migrations'],
+    ...['src', 'assets', 'public', 'web', 'modules', 'migrations'],
     ...['index.ts', 'app.config.ts', 'babel.config.js', 'metro.config.js'],
   ];
   const inputs = [...COMMON_INPUTS, ...own.map((path) => `apps/mobile/${path}`)];
   return whenStale({ name: 'web', inputs, output: 'apps/mobile/dist/index.html' }, async () => {
     announce('Building the web app (a minute or two the first time)');
     await run('expo', ['export', '--platform', 'web'], { cwd: MOBILE, aside: true });
+    writeServiceWorker(join(MOBILE, 'dist'));
     await precompress(join(MOBILE, 'dist'));
   });
 }
