@@ -1,3 +1,4 @@
+import { SERVER_TIME_HEADER } from '@vpr/shared/core';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { serverAddress } from '@/platform/server-address';
 import { setOnline } from './connection';
@@ -17,7 +18,7 @@ export function serverUrl(path: string): string {
 export async function send<T>(request: AxiosRequestConfig): Promise<T> {
   try {
     const response: AxiosResponse<T> = await http.request(request);
-    noteServerTime(Number(response.headers['x-server-time']));
+    noteServerTime(Number(response.headers[SERVER_TIME_HEADER]));
     setOnline(true);
     return response.data;
   } catch (cause) {
