@@ -73,13 +73,68 @@ CREATE TABLE "subscriptions" (
 	"access_until" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "profile_pages" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"visible" boolean NOT NULL,
+	"bio" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "board_counts" (
+	"sex_category" text NOT NULL,
+	"measure" text NOT NULL,
+	"scope" text NOT NULL,
+	"width" smallint NOT NULL,
+	"value" integer NOT NULL,
+	"lifters" integer NOT NULL,
+	CONSTRAINT "board_counts_pkey" PRIMARY KEY("sex_category","measure","scope","width","value")
+);
+--> statement-breakpoint
+CREATE TABLE "standings" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"sex_category" text NOT NULL,
+	"country" text NOT NULL,
+	"country_changed_at" timestamp with time zone,
+	"score" integer,
+	"squat" integer,
+	"bench" integer,
+	"deadlift" integer,
+	"score_since" timestamp with time zone,
+	"squat_since" timestamp with time zone,
+	"bench_since" timestamp with time zone,
+	"deadlift_since" timestamp with time zone,
+	"valid_until" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "verified_records" (
+	"user_id" uuid NOT NULL,
+	"submission_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"kg" double precision NOT NULL,
+	"recorded_at" timestamp with time zone NOT NULL,
+	"verified_at" timestamp with time zone NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "verified_records_user_id_submission_id_pk" PRIMARY KEY("user_id","submission_id")
+);
+--> statement-breakpoint
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lifters" ADD CONSTRAINT "lifters_id_users_id_fk" FOREIGN KEY ("id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "profile_pages" ADD CONSTRAINT "profile_pages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "standings" ADD CONSTRAINT "standings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "verified_records" ADD CONSTRAINT "verified_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "credentials_user_id_index" ON "credentials" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "lifters_samples" ON "lifters" USING btree ("role") WHERE "lifters"."is_sample";--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "verifications_identifier_index" ON "verifications" USING btree ("identifier");--> statement-breakpoint
-CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");
+CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "standings_valid_until" ON "standings" USING btree ("valid_until");--> statement-breakpoint
+CREATE INDEX "standings_world_score" ON "standings" USING btree ("sex_category","score" DESC NULLS FIRST,"score_since","user_id") WHERE "standings"."score" is not null;--> statement-breakpoint
+CREATE INDEX "standings_country_score" ON "standings" USING btree ("country","sex_category","score" DESC NULLS FIRST,"score_since","user_id") WHERE "standings"."score" is not null;--> statement-breakpoint
+CREATE INDEX "standings_world_squat" ON "standings" USING btree ("sex_category","squat" DESC NULLS FIRST,"squat_since","user_id") WHERE "standings"."squat" is not null;--> statement-breakpoint
+CREATE INDEX "standings_country_squat" ON "standings" USING btree ("country","sex_category","squat" DESC NULLS FIRST,"squat_since","user_id") WHERE "standings"."squat" is not null;--> statement-breakpoint
+CREATE INDEX "standings_world_bench" ON "standings" USING btree ("sex_category","bench" DESC NULLS FIRST,"bench_since","user_id") WHERE "standings"."bench" is not null;--> statement-breakpoint
+CREATE INDEX "standings_country_bench" ON "standings" USING btree ("country","sex_category","bench" DESC NULLS FIRST,"bench_since","user_id") WHERE "standings"."bench" is not null;--> statement-breakpoint
+CREATE INDEX "standings_world_deadlift" ON "standings" USING btree ("sex_category","deadlift" DESC NULLS FIRST,"deadlift_since","user_id") WHERE "standings"."deadlift" is not null;--> statement-breakpoint
+CREATE INDEX "standings_country_deadlift" ON "standings" USING btree ("country","sex_category","deadlift" DESC NULLS FIRST,"deadlift_since","user_id") WHERE "standings"."deadlift" is not null;

@@ -1,5 +1,8 @@
 import { Module } from '@nestjs/common';
 import { AccountsModule } from './modules/accounts/accounts.module';
+import { MeModule } from './modules/me/me.module';
+import { PagesModule } from './modules/pages/pages.module';
+import { RankingsModule } from './modules/rankings/rankings.module';
 import { StatusModule } from './modules/status/status.module';
 
 @Module({
@@ -7,6 +10,9 @@ import { StatusModule } from './modules/status/status.module';
     // Each module has one job.
     StatusModule,
     AccountsModule,
+    MeModule,
+    RankingsModule,
+    PagesModule,
   ],
 })
 export class AppModule {}

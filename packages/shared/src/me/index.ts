@@ -1,1 +1,3 @@
+export * from './moves';
+export * from './records';
 export * from './wire';

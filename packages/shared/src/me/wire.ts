@@ -1,8 +1,7 @@
 import { z } from 'zod';
-import { roleSchema, sexCategorySchema } from '../accounts';
+import { userSchema } from '../accounts';
 import { standingSchema } from '../scoring';
 import { quotaSchema } from '../submissions';
-import { unitSchema } from '../weights';
 
 export const recordSchema = z.object({
   kg: z.number(),
@@ -22,20 +21,10 @@ export const recordsSchema = z.object({
 });
 export type Records = z.infer<typeof recordsSchema>;
 
-const accountSchema = z.object({
-  id: z.string(),
-  email: z.string().nullable(),
-  role: roleSchema,
-  isPro: z.boolean(),
-  createdAt: z.iso.datetime(),
-});
+const accountSchema = z.object({ id: z.uuid(), email: z.string() });
 
-const lifterSchema = accountSchema.extend({
-  handle: z.string(),
-  displayName: z.string(),
-  sexCategory: sexCategorySchema,
-  country: z.string(),
-  unit: unitSchema,
+const lifterSchema = userSchema.extend({
+  ...accountSchema.shape,
   /** From the first approval on, only the operator changes the sex category. */
   sexCategoryLocked: z.boolean(),
   /** Null when the country can be changed now. */

@@ -5,7 +5,7 @@ export const BIO_MAX_LENGTH = 160;
 
 export const pageSettingsSchema = z.object({
   visible: z.boolean(),
-  bio: visibleText({ label: 'Bio', min: 0, max: BIO_MAX_LENGTH }),
+  bio: visibleText({ label: 'Bio', max: BIO_MAX_LENGTH, allowEmpty: true }),
 });
 export type PageSettings = z.infer<typeof pageSettingsSchema>;
 

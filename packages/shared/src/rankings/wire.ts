@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { countrySchema, sexCategorySchema } from '../accounts';
-import { approvalEffectSchema, tierSchema } from '../scoring';
-import { submissionKindSchema } from '../submissions';
+import { isCountry, normaliseHandle, sexCategorySchema } from '../accounts';
+import { tierSchema } from '../scoring';
+import { claimLimitsKg, submissionKindSchema } from '../submissions';
+import { toHundredths } from '../weights';
 import { BOARD_SCOPES, MEASURES } from './boards';
 
 const LAST_PAGE = 1_000_000;
@@ -27,7 +28,12 @@ const board = {
   scope: filter('scope', BOARD_SCOPES).default('world'),
   sex: filter('sex', sexCategorySchema.options).optional(),
   lift: filter('lift', MEASURES).default('score'),
-  country: countrySchema.optional(),
+  country: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .refine(isCountry, 'country must be a two-letter ISO code, such as NO.')
+    .optional(),
 };
 
 export const boardQuerySchema = onlyKnown(board);
@@ -35,7 +41,12 @@ export type BoardQuery = z.infer<typeof boardQuerySchema>;
 
 export const boardPageQuerySchema = onlyKnown({
   ...board,
-  page: z.coerce.number(PAGE_RULE).int(PAGE_RULE).min(1).max(LAST_PAGE, PAGE_RULE).default(1),
+  page: z.coerce
+    .number(PAGE_RULE)
+    .int(PAGE_RULE)
+    .min(1, PAGE_RULE)
+    .max(LAST_PAGE, PAGE_RULE)
+    .default(1),
 });
 export type BoardPageQuery = z.infer<typeof boardPageQuerySchema>;
 
@@ -43,9 +54,7 @@ export const boardSearchQuerySchema = onlyKnown({
   ...board,
   handle: z
     .string('handle is required.')
-    .trim()
-    .toLowerCase()
-    .overwrite((typed) => typed.replace(/^@/, ''))
+    .overwrite(normaliseHandle)
     .min(1, 'handle is required.')
     .max(100, 'handle must be at most 100 characters.'),
 });
@@ -107,18 +116,18 @@ export const progressSchema = z.object({
       kg: z.number(),
       verifiedAt: z.iso.datetime(),
       expiresAt: z.iso.datetime(),
-      status: z.enum(['current', 'reserve', 'lapsed']),
+      status: z.enum(['current', 'superseded', 'lapsed']),
     }),
   ),
-  asOf: z.iso.datetime(),
 });
 export type Progress = z.infer<typeof progressSchema>;
 
 export const previewQuerySchema = onlyKnown({
   kind: submissionKindSchema,
-  kg: z.coerce.number('kg must be a number.'),
+  kg: z.coerce.number('kg must be a number.').overwrite(toHundredths),
+}).superRefine(({ kind, kg }, context) => {
+  const { min, max } = claimLimitsKg(kind);
+  if (kg >= min && kg <= max) return;
+  context.addIssue({ code: 'custom', path: ['kg'], message: `kg must be from ${min} to ${max}.` });
 });
 export type PreviewQuery = z.infer<typeof previewQuerySchema>;
-
-/** What a pass would do: the same shape as what one did. */
-export const previewSchema = approvalEffectSchema;

@@ -47,9 +47,12 @@ export function formatScore(score: number): string {
   return score.toFixed(1);
 }
 
-/** The least total to add, in steps of 0.1 kg, that scores `target` at the same bodyweight. */
+/** The smallest change to a bar: a pair of quarter-kilogram plates. */
+const STEP_KG = 0.5;
+
+/** The least total that can be added to score `target` at the same bodyweight. */
 export function kgToScore(performance: Performance, target: number): number {
   // A score rounds up to the target from 0.05 below it.
   const missingKg = (target - 0.05) / pointsPerKg(performance) - performance.totalKg;
-  return Math.max(0, Math.ceil(missingKg * 10) / 10);
+  return Math.max(0, Math.ceil(missingKg / STEP_KG) * STEP_KG);
 }

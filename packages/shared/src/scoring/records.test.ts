@@ -29,8 +29,8 @@ const full = [
 describe('records', () => {
   it('count days left upwards and lapse at the very instant', () => {
     const squat = record('squat', 200);
-    const left = [0, 0.5, 89.99, 90, 91].map((n) => daysLeft(squat.expiresAt, day(n)));
-    expect(left).toEqual([90, 90, 1, 0, 0]);
+    const left = [-0.001, 0, 0.5, 89.99, 90, 91].map((n) => daysLeft(squat.expiresAt, day(n)));
+    expect(left).toEqual([90, 90, 90, 1, 0, 0]);
     expect(currentRecord([squat], 'squat', new Date(+day(90) - 1))).toBe(squat);
     expect(currentRecord([squat], 'squat', day(90))).toBeUndefined();
   });

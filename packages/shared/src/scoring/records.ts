@@ -20,9 +20,10 @@ export function hasLapsed(expiresAt: Date, now: Date): boolean {
   return expiresAt <= now;
 }
 
-/** Rounded up: a record with an hour to go has one day left. */
+/** Rounded up, but never to 91 on a phone whose clock runs a moment behind. */
 export function daysLeft(expiresAt: Date, now: Date): number {
-  return Math.max(0, Math.ceil((expiresAt.getTime() - now.getTime()) / millisecondsInDay));
+  const days = Math.ceil((expiresAt.getTime() - now.getTime()) / millisecondsInDay);
+  return Math.min(Math.max(days, 0), RECORD_DAYS);
 }
 
 type Order = (a: VerifiedRecord, b: VerifiedRecord) => number;

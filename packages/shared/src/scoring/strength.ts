@@ -76,6 +76,16 @@ export function strengthIfPassed(
   return strengthAt(lifter.sexCategory, [...lifter.records, passed], now);
 }
 
+/** How a pass compares with the record of its kind that counts now. */
+export function improvementBy(
+  { kind, kg }: Pass,
+  records: readonly VerifiedRecord[],
+  now: Date,
+): { previousKg: number | null; isRecord: boolean } {
+  const previousKg = currentRecord(records, kind, now)?.kg ?? null;
+  return { previousKg, isRecord: kind !== 'bodyweight' && kg > (previousKg ?? 0) };
+}
+
 export interface ScoreChange {
   at: Date;
   /** Null from the moment a lapse left the lifter unranked. */

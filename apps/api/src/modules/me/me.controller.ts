@@ -1,0 +1,27 @@
+import { Body, Controller, Get, Put } from '@nestjs/common';
+import { profileSchema, type Profile } from '@vpr/shared/accounts';
+import { meOrNewcomerSchema, meSchema, type Me, type Newcomer } from '@vpr/shared/me';
+import { Access, CallerAccount, type Account } from '../../core/http/access';
+import { Answers } from '../../core/http/answers';
+import { MeService } from './me.service';
+
+@Controller('me')
+@Access('account')
+export class MeController {
+  constructor(private readonly me: MeService) {}
+
+  @Get()
+  @Answers(meOrNewcomerSchema)
+  describe(@CallerAccount() account: Account): Promise<Me | Newcomer> {
+    return this.me.describe(account);
+  }
+
+  @Put('profile')
+  @Answers(meSchema)
+  saveProfile(
+    @CallerAccount() account: Account,
+    @Body({ schema: profileSchema }) profile: Profile,
+  ): Promise<Me | Newcomer> {
+    return this.me.saveProfile(account, profile);
+  }
+}

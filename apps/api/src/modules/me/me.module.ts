@@ -1,0 +1,11 @@
+import { Module } from '@nestjs/common';
+import { StandingsModule } from '../standings/standings.module';
+import { MeController } from './me.controller';
+import { MeService } from './me.service';
+
+@Module({
+  imports: [StandingsModule],
+  controllers: [MeController],
+  providers: [MeService],
+})
+export class MeModule {}
