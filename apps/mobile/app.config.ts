@@ -8,9 +8,17 @@ const config: ExpoConfig = {
   scheme: 'vpr',
   version: '0.1.0',
   userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
   ios: { bundleIdentifier: appId },
-  android: { package: appId },
-  web: { output: 'single' },
+  android: {
+    package: appId,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: '#D2F34B',
+    },
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
   experiments: { baseUrl: '/app', reactCompiler: true, typedRoutes: true },
   plugins: [
     ['expo-router', { asyncRoutes: { web: true } }],
@@ -31,7 +39,16 @@ const config: ExpoConfig = {
       },
     ],
     'expo-background-task',
-    'expo-notifications',
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#4C6608' }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-light.png',
+        imageWidth: 128,
+        backgroundColor: '#F4F4F6',
+        dark: { image: './assets/splash-dark.png', backgroundColor: '#000000' },
+      },
+    ],
   ],
 };
 

@@ -10,8 +10,8 @@ const dark = {
   scrim: '#000000B8',
 
   text: '#F5F5F7',
-  muted: '#ABABB5',
-  faint: '#92929D',
+  muted: '#B4B4BE',
+  faint: '#9B9BA6',
 
   accent: '#D2F34B',
   good: '#63CC5A',

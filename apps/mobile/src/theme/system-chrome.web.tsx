@@ -11,7 +11,7 @@ export function SystemChrome(): ReactNode {
     :root { color-scheme: ${scheme}; background: ${colors.page}; -webkit-font-smoothing: antialiased; }
     * { scrollbar-width: thin; scrollbar-color: ${colors.lineStrong} transparent; }
     ::selection { background: ${colors.accent}; color: ${colors.ink}; }
-    :focus-visible { outline: 2px solid ${colors.accent}; outline-offset: 2px; }
+    :where(:focus-visible) { outline: 2px solid ${colors.accent}; outline-offset: 2px; }
     input, textarea { caret-color: ${colors.accent}; }
     [role='dialog']:focus-visible, [role='dialog'] > :focus-visible { outline: none; }
 

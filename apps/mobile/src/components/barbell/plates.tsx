@@ -12,7 +12,7 @@ export function PlateList({ load }: { load: Load }): ReactNode {
   return (
     <View style={styles.list}>
       {counts.length > 0 && (
-        <Row wrap style={styles.counts}>
+        <View style={styles.counts}>
           {counts.map(({ weight, count }) => (
             <Row key={weight} accessible>
               <View
@@ -21,7 +21,7 @@ export function PlateList({ load }: { load: Load }): ReactNode {
               <Text variant="strong" tabular>{`${count} × ${weight} ${load.unit}`}</Text>
             </Row>
           ))}
-        </Row>
+        </View>
       )}
       <Text variant="small" color="muted">
         {`${counts.length > 0 ? 'Each side, with' : 'No plates, only'} the ${describeBar(load)}`}
@@ -58,7 +58,7 @@ function colorsOf(weight: number, unit: Unit): { fill: string; ink: string } {
 
 const styles = StyleSheet.create({
   list: { gap: space.xs },
-  counts: { columnGap: space.lg, rowGap: space.xs },
+  counts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg, rowGap: space.xs },
   swatch: { width: 8, height: 18, borderRadius: 2, borderWidth: 1, borderColor: steel.edge },
   disc: {
     width: 52,

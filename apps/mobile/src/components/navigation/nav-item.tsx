@@ -15,12 +15,13 @@ export interface NavItem {
 }
 
 /** A browser's navigation is links with a current page; a phone's is tabs with a selected one. */
-export function destinationProps({ label, active, onPress }: NavItem): TouchableProps {
+export function destinationProps({ label, active, badge, onPress }: NavItem): TouchableProps {
   const state =
     Platform.OS === 'web'
       ? ({ role: 'link', 'aria-current': active && 'page' } as const)
       : ({ role: 'tab', 'aria-selected': active } as const);
-  return { ...state, 'aria-label': label, onPress };
+  const count = typeof badge === 'number' && badge > 0 ? ` ${countText(badge)}` : '';
+  return { ...state, 'aria-label': label + count, onPress };
 }
 
 export function iconOf({ icon, activeIcon, active }: NavItem): IconName {
@@ -37,10 +38,14 @@ export function NavBadge({
   return (
     <View style={[styles.count, style]}>
       <Text variant="overline" color="ink" allowFontScaling={false} style={styles.figure}>
-        {badge > 99 ? '99+' : badge}
+        {countText(badge)}
       </Text>
     </View>
   );
+}
+
+function countText(count: number): string {
+  return count > 99 ? '99+' : String(count);
 }
 
 const useStyles = makeStyles((colors) => ({

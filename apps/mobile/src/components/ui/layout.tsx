@@ -9,7 +9,7 @@ interface ColumnProps extends ViewProps {
 }
 
 export function Column({ gap = 'md', grow, style, ...rest }: ColumnProps): ReactNode {
-  return <View {...rest} style={[{ gap: space[gap] }, grow && styles.grow, style]} />;
+  return <View {...rest} style={[gaps[gap], grow && styles.grow, style]} />;
 }
 
 interface RowProps extends ColumnProps {
@@ -24,7 +24,7 @@ export function Row({ gap = 'sm', grow, spread, wrap, style, ...rest }: RowProps
       {...rest}
       style={[
         styles.row,
-        { gap: space[gap] },
+        gaps[gap],
         grow && styles.grow,
         spread && styles.spread,
         wrap && styles.wrap,
@@ -41,6 +41,10 @@ export function Divider(): ReactNode {
 const useDividerStyles = makeStyles((colors) => ({
   divider: { height: StyleSheet.hairlineWidth, backgroundColor: colors.line },
 }));
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

@@ -6,7 +6,14 @@ import {
   BottomSheetTextInput,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useRef, type ComponentType, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ComponentType,
+  type ReactNode,
+} from 'react';
 import { BackHandler, View, type ListRenderItemInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, maxWidths, radius, useBreakpoints } from '@/theme';
@@ -74,19 +81,33 @@ function SlidingPanel({ open, onClose, tall, children }: SlidingPanelProps): Rea
   const modal = useRef<BottomSheetModal>(null);
   const requestClose = useEffectEvent(onClose);
 
+  const presented = useRef(false);
+  // A swipe closes the sheet before its owner is asked. If the owner keeps it open, it comes back.
+  const [swipes, setSwipes] = useState(0);
+
+  useEffect(() => {
+    // The library ignores the next `present` after being told to dismiss a sheet that has gone.
+    if (open === presented.current) return;
+    presented.current = open;
+    if (open) modal.current?.present();
+    else modal.current?.dismiss();
+  }, [open, swipes]);
+
   useEffect(() => {
     if (!open) return;
-    const sheet = modal.current;
-    sheet?.present();
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
       requestClose();
       return true;
     });
-    return () => {
-      back.remove();
-      sheet?.dismiss();
-    };
+    return () => back.remove();
   }, [open]);
+
+  const noteDismissal = (): void => {
+    if (!presented.current) return;
+    presented.current = false;
+    setSwipes((count) => count + 1);
+    onClose();
+  };
 
   return (
     <BottomSheetModal
@@ -103,7 +124,7 @@ function SlidingPanel({ open, onClose, tall, children }: SlidingPanelProps): Rea
       containerStyle={wide && styles.capped}
       backgroundStyle={styles.panel}
       handleIndicatorStyle={styles.handle}
-      onDismiss={() => open && onClose()}
+      onDismiss={noteDismissal}
     >
       <InputElementContext value={BottomSheetTextInput as ComponentType<InputProps>}>
         {children}
