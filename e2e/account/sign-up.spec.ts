@@ -86,7 +86,7 @@ test('local mode lets a visitor try the app as its sample lifter and judge', asy
 
     await page.getByRole('button', { name: 'Settings' }).click();
     await page.getByRole('button', { name: 'Sign out' }).click();
-    await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
+    await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
     await page.getByRole('button', { name: 'Try as a judge' }).click();
     await expect(judgeTab).toBeVisible();
   } finally {

@@ -10,7 +10,7 @@ export async function signIn(page: Page, person: Person, password = PASSWORD): P
 
 export async function signOut(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Sign out' }).click();
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
 }
 
 /** From Settings, and back to it. */

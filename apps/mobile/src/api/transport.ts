@@ -18,7 +18,7 @@ export function serverUrl(path: string): string {
 export async function send<T>(request: AxiosRequestConfig): Promise<T> {
   try {
     const response: AxiosResponse<T> = await http.request(request);
-    noteServerTime(Number(response.headers[SERVER_TIME_HEADER]));
+    noteServerTime(Date.parse(String(response.headers[SERVER_TIME_HEADER])));
     setOnline(true);
     return response.data;
   } catch (cause) {
