@@ -1,14 +1,6 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import type { Connection, SqlValue } from '@/platform/sqlite/types';
 import migrations from '../../migrations/bundle.json';
-
-export type SqlValue = string | number | null;
-
-/** One open SQLite file: expo-sqlite in the app, and the same engine as WebAssembly in tests. */
-export interface Connection {
-  runScript(script: string): Promise<void>;
-  query(statement: string, params: SqlValue[]): Promise<SqlValue[][]>;
-  close(): Promise<void>;
-}
 
 export type Sql = SqliteRemoteDatabase;
 export type Job<T> = (sql: Sql) => Promise<T>;

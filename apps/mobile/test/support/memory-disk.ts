@@ -1,5 +1,5 @@
 import initSqlJs from 'sql.js';
-import type { Connection } from '@/db/database';
+import type { Connection } from '@/platform/sqlite/types';
 
 const SQL = await initSqlJs();
 

@@ -8,6 +8,7 @@ interface Runtime {
 
 const RUNTIMES: (() => Promise<Runtime>)[] = [
   // One line a feature: () => import('@/features/NAME/runtime'),
+  () => import('@/features/workout/runtime'),
 ];
 
 const FIRST_SCREEN_HEAD_START_MS = 500;

@@ -55,6 +55,7 @@ export class Syncer {
 
   private async exchangeAll(): Promise<void> {
     let pulled = false;
+    await this.countBacklog();
     try {
       for (let unfinished = true; unfinished;) {
         const outcome = await syncOnce(this.ledger.database, this.send);
@@ -63,7 +64,11 @@ export class Syncer {
       }
     } finally {
       if (pulled) await this.onPulled();
-      this.store.setState(await this.ledger.read(readBacklog));
+      await this.countBacklog();
     }
+  }
+
+  private async countBacklog(): Promise<void> {
+    this.store.setState(await this.ledger.read(readBacklog));
   }
 }

@@ -8,10 +8,11 @@ import {
   type Workout,
 } from '@vpr/shared/training';
 import type { WorkoutSnapshot } from '@vpr/shared/workout-snapshot';
-import { Database, type Connection } from '@/db/database';
+import { Database } from '@/db/database';
 import { findWorkout } from '@/db/history';
 import { readNote, writeNote } from '@/db/notes';
 import type { SendSync } from '@/db/sync';
+import type { Connection } from '@/platform/sqlite/types';
 import { importWorkouts, type TrainingImport } from './bulk-import';
 import { PastWorkout } from './editor';
 import { checked, Ledger, type Lifter, type Surroundings } from './ledger';

@@ -1,0 +1,1 @@
+export { ConsistencyScreen as default } from '@/features/consistency/consistency-screen';

@@ -1,0 +1,1 @@
+export { PastWorkoutScreen as default } from '@/features/history/past-workout-screen';
