@@ -73,6 +73,18 @@ CREATE TABLE "subscriptions" (
 	"access_until" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "media_files" (
+	"key" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid,
+	"stage" text NOT NULL,
+	"size" integer NOT NULL,
+	"content_type" text,
+	"frame_times" jsonb,
+	"lock_holder" uuid,
+	"locked_until" timestamp with time zone,
+	"lock_wanted" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "profile_pages" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"visible" boolean NOT NULL,
@@ -116,19 +128,68 @@ CREATE TABLE "verified_records" (
 	CONSTRAINT "verified_records_user_id_submission_id_pk" PRIMARY KEY("user_id","submission_id")
 );
 --> statement-breakpoint
+CREATE TABLE "queue_counts" (
+	"priority" text NOT NULL,
+	"hour" timestamp with time zone NOT NULL,
+	"kind" text NOT NULL,
+	"waiting" integer NOT NULL,
+	CONSTRAINT "queue_counts_priority_hour_kind_pk" PRIMARY KEY("priority","hour","kind")
+);
+--> statement-breakpoint
+CREATE TABLE "quotas" (
+	"user_id" uuid NOT NULL,
+	"month" text NOT NULL,
+	"pool" text NOT NULL,
+	"used" integer NOT NULL,
+	CONSTRAINT "quotas_user_id_month_pool_pk" PRIMARY KEY("user_id","month","pool")
+);
+--> statement-breakpoint
+CREATE TABLE "submissions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"claimed_kg" double precision NOT NULL,
+	"plates" jsonb,
+	"source" text NOT NULL,
+	"state" text NOT NULL,
+	"priority" text NOT NULL,
+	"charged_month" text NOT NULL,
+	"recorded_at" timestamp with time zone NOT NULL,
+	"submitted_at" timestamp with time zone NOT NULL,
+	"uploaded_at" timestamp with time zone,
+	"video_key" uuid,
+	"video" jsonb,
+	"judge_id" uuid,
+	"claimed_at" timestamp with time zone,
+	"claim_expires_at" timestamp with time zone,
+	"decided_at" timestamp with time zone,
+	"reject_reason" text,
+	"judge_note" text,
+	"judge_frame_at" double precision,
+	"effect" jsonb,
+	"expiry_cause" text,
+	"refusal" text
+);
+--> statement-breakpoint
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lifters" ADD CONSTRAINT "lifters_id_users_id_fk" FOREIGN KEY ("id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_files" ADD CONSTRAINT "media_files_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profile_pages" ADD CONSTRAINT "profile_pages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "standings" ADD CONSTRAINT "standings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "verified_records" ADD CONSTRAINT "verified_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quotas" ADD CONSTRAINT "quotas_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "submissions" ADD CONSTRAINT "submissions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "submissions" ADD CONSTRAINT "submissions_judge_id_users_id_fk" FOREIGN KEY ("judge_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "credentials_user_id_index" ON "credentials" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "lifters_samples" ON "lifters" USING btree ("role") WHERE "lifters"."is_sample";--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "verifications_identifier_index" ON "verifications" USING btree ("identifier");--> statement-breakpoint
 CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "media_files_owner_id_index" ON "media_files" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "media_files_discarded" ON "media_files" USING btree ("key") WHERE "media_files"."owner_id" is null;--> statement-breakpoint
 CREATE INDEX "standings_valid_until" ON "standings" USING btree ("valid_until");--> statement-breakpoint
 CREATE INDEX "standings_world_score" ON "standings" USING btree ("sex_category","score" DESC NULLS FIRST,"score_since","user_id") WHERE "standings"."score" is not null;--> statement-breakpoint
 CREATE INDEX "standings_country_score" ON "standings" USING btree ("country","sex_category","score" DESC NULLS FIRST,"score_since","user_id") WHERE "standings"."score" is not null;--> statement-breakpoint
@@ -137,4 +198,11 @@ CREATE INDEX "standings_country_squat" ON "standings" USING btree ("country","se
 CREATE INDEX "standings_world_bench" ON "standings" USING btree ("sex_category","bench" DESC NULLS FIRST,"bench_since","user_id") WHERE "standings"."bench" is not null;--> statement-breakpoint
 CREATE INDEX "standings_country_bench" ON "standings" USING btree ("country","sex_category","bench" DESC NULLS FIRST,"bench_since","user_id") WHERE "standings"."bench" is not null;--> statement-breakpoint
 CREATE INDEX "standings_world_deadlift" ON "standings" USING btree ("sex_category","deadlift" DESC NULLS FIRST,"deadlift_since","user_id") WHERE "standings"."deadlift" is not null;--> statement-breakpoint
-CREATE INDEX "standings_country_deadlift" ON "standings" USING btree ("country","sex_category","deadlift" DESC NULLS FIRST,"deadlift_since","user_id") WHERE "standings"."deadlift" is not null;
+CREATE INDEX "standings_country_deadlift" ON "standings" USING btree ("country","sex_category","deadlift" DESC NULLS FIRST,"deadlift_since","user_id") WHERE "standings"."deadlift" is not null;--> statement-breakpoint
+CREATE INDEX "submissions_by_lifter" ON "submissions" USING btree ("user_id","submitted_at","id");--> statement-breakpoint
+CREATE INDEX "submissions_by_judge" ON "submissions" USING btree ("judge_id","decided_at") WHERE "submissions"."judge_id" is not null;--> statement-breakpoint
+CREATE INDEX "submissions_queue" ON "submissions" USING btree ("priority","submitted_at","id") WHERE state in ('pending', 'in_review');--> statement-breakpoint
+CREATE INDEX "submissions_queue_by_kind" ON "submissions" USING btree ("kind","priority","submitted_at","id") WHERE state in ('pending', 'in_review');--> statement-breakpoint
+CREATE INDEX "submissions_undecided" ON "submissions" USING btree ("submitted_at","id") WHERE state in ('recorded', 'uploading', 'pending', 'in_review');--> statement-breakpoint
+CREATE INDEX "submissions_kept_videos" ON "submissions" USING btree ("state","decided_at") WHERE "submissions"."video_key" is not null and "submissions"."decided_at" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "submissions_unused_video" ON "submissions" USING btree (("video" ->> 'sha256')) WHERE state <> 'expired';

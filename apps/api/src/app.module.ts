@@ -4,12 +4,14 @@ import { MeModule } from './modules/me/me.module';
 import { PagesModule } from './modules/pages/pages.module';
 import { RankingsModule } from './modules/rankings/rankings.module';
 import { StatusModule } from './modules/status/status.module';
+import { SubmissionsModule } from './modules/submissions/submissions.module';
 
 @Module({
   imports: [
     // Each module has one job.
     StatusModule,
     AccountsModule,
+    SubmissionsModule,
     MeModule,
     RankingsModule,
     PagesModule,

@@ -11,19 +11,8 @@ import { findLifterByHandle, saveProfile } from '../accounts/lifters.queries';
 import { isProAt } from '../billing/entitlement.queries';
 import type { Entrant } from '../standings/board';
 import { StandingsService } from '../standings/standings.service';
-import { MONTHLY_TRIES, quotaResetsAt, type Quota } from '@vpr/shared/submissions';
+import { QuotaService } from '../submissions/quota.service';
 import { noteCountryChange, selectMoveHistory } from './moves.queries';
-
-function freeAllowance(now: Date): Quota {
-  const { prTries, weighIns } = MONTHLY_TRIES.free;
-  return {
-    prTriesLeft: prTries,
-    prTriesLimit: prTries,
-    weighInsLeft: weighIns,
-    weighInsLimit: weighIns,
-    resetsAt: quotaResetsAt(now).toISOString(),
-  };
-}
 
 @Injectable()
 export class MeService {
@@ -31,12 +20,13 @@ export class MeService {
     private readonly db: Db,
     private readonly clock: Clock,
     private readonly standings: StandingsService,
+    private readonly quota: QuotaService,
   ) {}
 
   async describe({ id, email, lifter }: Account): Promise<Me | Newcomer> {
     const now = this.clock.now();
     if (!lifter) {
-      const quota = freeAllowance(now);
+      const quota = await this.quota.of(id);
       return {
         user: { id, email, handle: null },
         standing: null,
@@ -47,7 +37,7 @@ export class MeService {
 
     const [{ standing, records }, quota, isPro, moves] = await Promise.all([
       this.standings.of(lifter),
-      freeAllowance(now),
+      this.quota.of(id),
       isProAt(this.db, id, now),
       selectMoveHistory(this.db, id),
     ]);

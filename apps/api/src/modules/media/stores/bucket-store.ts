@@ -1,15 +1,10 @@
 import type { Readable } from 'node:stream';
 import { S3, S3ServiceException, type S3ClientConfig } from '@aws-sdk/client-s3';
 import { S3Store, type MetadataValue } from '@tus/s3-store';
+import type { MediaSettings } from '../../../core/settings';
 import { MediaStore, type ByteRange } from './media-store';
 
-export interface BucketSettings {
-  endpoint: string;
-  region: string;
-  bucket: string;
-  accessKeyId: string;
-  secretAccessKey: string;
-}
+type BucketSettings = Extract<MediaSettings, { kind: 's3' }>;
 
 function ignoreMissing(error: unknown): void {
   if (!(error instanceof S3ServiceException && error.$metadata.httpStatusCode === 404)) throw error;

@@ -1,6 +1,6 @@
 import type { VideoFacts } from '@vpr/shared/submissions';
 
-/** What workers/demux-video.js answers. Frames are in decoding order, times in seconds. */
+/** What assets/demux-video.js answers. Frames are in decoding order, times in seconds. */
 export interface DemuxedVideo {
   container: string;
   codec: string;
