@@ -1,0 +1,3 @@
+export * from './rules';
+export * from './watch-workout';
+export * from './wire';

@@ -1,0 +1,41 @@
+import { dirname } from 'node:path';
+import { findSwift } from './swift-compiler.js';
+import { mustRun, sourceFiles } from './tools.js';
+
+const WATCH_PACKAGE = 'apps/mobile/targets';
+
+async function swift(...commandLine) {
+  mustRun((await findSwift())(commandLine));
+}
+
+export const swiftChecks = [
+  {
+    name: 'Swift package tests',
+    async run() {
+      for (const manifest of sourceFiles('*/Package.swift')) {
+        await swift('swift', 'test', '--package-path', dirname(manifest));
+      }
+    },
+  },
+  {
+    // Files that import Apple's frameworks cannot be type-checked here.
+    name: 'Swift syntax',
+    async run() {
+      const files = sourceFiles('*.swift');
+      const parseEach = 'for file; do swiftc -frontend -parse "$file"; done';
+      await swift('sh', '-ec', parseEach, 'sh', ...files);
+      console.log(`${files.length} files parse.`);
+    },
+  },
+  {
+    name: 'Swift watch against TypeScript phone',
+    async run() {
+      await swift('swift', 'build', '--package-path', WATCH_PACKAGE);
+      const watch = (await findSwift())([`${WATCH_PACKAGE}/.build/debug/WatchCoreProcess`]);
+      const vitest = [process.execPath, 'node_modules/vitest/vitest.mjs', 'run'];
+      mustRun([...vitest, '--config', 'apps/mobile/test/watch/swift.config.ts'], {
+        env: { ...process.env, WATCH_CORE_COMMAND: JSON.stringify(watch) },
+      });
+    },
+  },
+];
