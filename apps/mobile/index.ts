@@ -1,1 +1,2 @@
+import '@/features/uploads/background-round';
 import 'expo-router/entry';

@@ -9,6 +9,8 @@ interface Runtime {
 const RUNTIMES: (() => Promise<Runtime>)[] = [
   // One line a feature: () => import('@/features/NAME/runtime'),
   () => import('@/features/workout/runtime'),
+  () => import('@/features/uploads/runtime'),
+  () => import('@/features/notifications/runtime'),
 ];
 
 const FIRST_SCREEN_HEAD_START_MS = 500;
