@@ -25,11 +25,7 @@ async function transfer(take: Take, target: UploadTarget, sending: Sending): Pro
     const status = await takeFiles.send(take.file.name, {
       url,
       offset,
-      headers: {
-        ...headers,
-        'Content-Type': 'application/offset+octet-stream',
-        'Upload-Offset': String(offset),
-      },
+      headers,
       signal: attempt.signal,
       onProgress(bytes) {
         clearTimeout(watchdog);

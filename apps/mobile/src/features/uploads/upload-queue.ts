@@ -7,6 +7,8 @@ import { sendTake } from './send-take';
 import { amendTake, changeTakes, readTakes, useUploadProgress, type Take } from './take-store';
 
 const OUT_OF_TRIES = 'no_tries_left';
+/** The server is further on, or further back, than this attempt knew. The next one catches up. */
+const OUT_OF_STEP = ['already_uploaded', 'upload_incomplete', 'submission_expired'];
 const INTERRUPTED = 'The upload was interrupted. It will carry on from where it stopped.';
 
 const underWay = new Map<string, AbortController>();
@@ -14,6 +16,7 @@ const runningQueues = new Map<string, () => void>();
 
 function setbackFrom(error: unknown): NonNullable<Take['setback']> {
   if (!(error instanceof ApiError)) return { cause: 'connection', message: INTERRUPTED };
+  if (OUT_OF_STEP.includes(error.code)) return { cause: 'connection', message: INTERRUPTED };
   const { code, message, status, isTransient, isSignedOut } = error;
   if (code === OUT_OF_TRIES) return { cause: 'quota', message };
   const mayPass = isTransient || isSignedOut || status === 429;
