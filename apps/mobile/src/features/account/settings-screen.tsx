@@ -5,7 +5,6 @@ import type { ReactNode } from 'react';
 import { errorMessage } from '@/api';
 import {
   Card,
-  Column,
   confirm,
   ListRow,
   RowGroup,
@@ -41,27 +40,21 @@ export function SettingsScreen(): ReactNode {
 
   return (
     <Screen title="Settings" back="/profile" width="form">
-      <Column gap="xs">
-        <SectionHeader title="Account" />
-        <RowGroup>
-          <ListRow
-            icon="person-outline"
-            title="Edit profile"
-            subtitle={`${user.displayName} · @${user.handle}`}
-            onPress={() => router.push('/settings/profile')}
-          />
-          {user.email && <ListRow icon="mail-outline" title="Email" subtitle={user.email} />}
-        </RowGroup>
-      </Column>
+      <SectionHeader title="Account" />
+      <RowGroup>
+        <ListRow
+          icon="person-outline"
+          title="Edit profile"
+          subtitle={`${user.displayName} · @${user.handle}`}
+          onPress={() => router.push('/settings/profile')}
+        />
+        {user.email && <ListRow icon="mail-outline" title="Email" subtitle={user.email} />}
+      </RowGroup>
 
-      <Column gap="xs">
-        <SectionHeader title="Lifting" />
-        <Column>
-          <Card>
-            <UnitField value={user.unit} onChange={changeUnit} />
-          </Card>
-        </Column>
-      </Column>
+      <SectionHeader title="Lifting" />
+      <Card>
+        <UnitField value={user.unit} onChange={changeUnit} />
+      </Card>
 
       <RowGroup>
         <ListRow

@@ -1,13 +1,14 @@
 import { reloadAppAsync } from 'expo';
-import { router, type ErrorBoundaryProps } from 'expo-router';
+import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button, EmptyState, Screen } from '@/components/ui';
 import { ThemeProvider } from '@/theme';
+import { goTo } from './go-to';
 
 /** Takes the place of one screen that threw. The rest of the app keeps running. */
 export function ScreenError({ retry }: ErrorBoundaryProps): ReactNode {
   const goHome = (): void => {
-    router.dismissTo('/');
+    goTo('/');
     void retry();
   };
   return (

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { Redirect, useUnstableGlobalHref, type Href } from 'expo-router';
+import { Redirect, usePathname, useUnstableGlobalHref, type Href } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useReadyUserId, useSession } from '@/api';
 import { Button, Loaded, Screen } from '@/components/ui';
@@ -48,7 +48,7 @@ function AccountGate({ admits, children }: GateProps): ReactNode {
 let wanted: Href | undefined;
 
 function Detour({ from, to }: { from: Stage; to: Stage }): ReactNode {
-  const here = useUnstableGlobalHref() as Href;
+  const here = useAddress();
   const left = useSession((state) => state.ended === 'signed-out');
   const [origin] = useState(here);
   const [destination] = useState(() => destinationFor(to));
@@ -59,6 +59,11 @@ function Detour({ from, to }: { from: Stage; to: Stage }): ReactNode {
   }, [from, to, left, origin]);
 
   return <Redirect href={destination} />;
+}
+
+/** The path and its query, without the web app's base path, which the router adds by itself. */
+function useAddress(): Href {
+  return (usePathname() + useUnstableGlobalHref().replace(/^[^?]*/, '')) as Href;
 }
 
 function destinationFor(stage: Stage): Href {

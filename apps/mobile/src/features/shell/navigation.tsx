@@ -1,15 +1,10 @@
-import { router, usePathname } from 'expo-router';
+import { usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
 import { SideRail, TabBar, type NavItem } from '@/components/navigation';
 import { useMe } from '@/features/account/me';
 import { MENU, SETTINGS, TABS, type Destination } from './destinations';
+import { goTo } from './go-to';
 import { useWorkoutOpen } from './open-workout';
-
-function go(destination: Destination): void {
-  // Going back to the tabs, where navigating would stack a second set on top of the first.
-  if (TABS.includes(destination) && router.canDismiss()) router.dismissTo(destination.path);
-  else router.navigate(destination.path);
-}
 
 function useNavItems(): (destinations: Destination[]) => NavItem[] {
   const pathname = usePathname();
@@ -19,8 +14,7 @@ function useNavItems(): (destinations: Destination[]) => NavItem[] {
   return (destinations) =>
     destinations
       .filter(({ judgesOnly }) => isJudge || !judgesOnly)
-      .map((destination) => {
-        const { path, label, icon, activeIcon } = destination;
+      .map(({ path, label, icon, activeIcon }) => {
         const running = workoutOpen && path === '/workout';
         return {
           key: path,
@@ -28,7 +22,7 @@ function useNavItems(): (destinations: Destination[]) => NavItem[] {
           icon: running ? 'play-circle' : icon,
           activeIcon: running ? 'play-circle' : activeIcon,
           active: pathname === path || pathname.startsWith(`${path}/`),
-          onPress: () => go(destination),
+          onPress: () => goTo(path),
         };
       });
 }

@@ -48,7 +48,7 @@ export function EditProfileScreen(): ReactNode {
         <Button label="Save" size="large" busy={isSubmitting} onPress={() => void submit()} />
       }
     >
-      <ProfileFields control={form.control} locks={user} />
+      <ProfileFields control={form.control} user={user} />
     </Screen>
   );
 }

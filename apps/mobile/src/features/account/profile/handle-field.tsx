@@ -24,13 +24,19 @@ function useAvailability(handle: string | undefined): boolean | undefined {
   }).data?.available;
 }
 
-export function HandleField({ control }: { control: Control<Profile> }): ReactNode {
+interface HandleFieldProps {
+  control: Control<Profile>;
+  /** The lifter's present handle, which needs no check. */
+  own?: string;
+}
+
+export function HandleField({ control, own }: HandleFieldProps): ReactNode {
   const {
     field: { ref, value, onChange, onBlur },
-    fieldState: { error, isDirty },
+    fieldState: { error },
   } = useController({ control, name: 'handle' });
-  const handle = isDirty ? handleSchema.safeParse(value).data : undefined;
-  const available = useAvailability(handle);
+  const handle = handleSchema.safeParse(value).data;
+  const available = useAvailability(handle === own ? undefined : handle);
 
   return (
     <TextField
@@ -39,7 +45,7 @@ export function HandleField({ control }: { control: Control<Profile> }): ReactNo
       prefix="@"
       suffix={available && <Icon name="checkmark-circle" color="good" />}
       value={value}
-      onChangeText={onChange}
+      onChangeText={(typed) => onChange(typed.replace(/^@/, ''))}
       onBlur={onBlur}
       hint={available ? `@${handle} is free.` : 'Your name on the rankings: a–z, 0–9 and _.'}
       error={error?.message ?? (available === false ? `@${handle} is taken.` : undefined)}

@@ -13,26 +13,25 @@ const SEX_OPTIONS = [
   { value: 'female', label: 'Female' },
 ] as const;
 
-type Locks = Pick<Me['user'], 'sexCategoryLocked' | 'countryLockedUntil'>;
-
-const UNLOCKED: Locks = { sexCategoryLocked: false, countryLockedUntil: null };
-
-function countryHint({ sexCategoryLocked: verified, countryLockedUntil }: Locks): string {
-  if (countryLockedUntil) {
-    return `You can change this again on ${format(countryLockedUntil, 'd MMMM yyyy')}.`;
+function countryHint(user?: Me['user']): string {
+  if (user?.countryLockedUntil) {
+    return `You can change this again on ${format(user.countryLockedUntil, 'd MMMM yyyy')}.`;
   }
-  return verified ? 'You can change this once in 90 days.' : 'Where you are ranked nationally.';
+  return user?.sexCategoryLocked
+    ? 'You can change this once in 90 days.'
+    : 'Where you are ranked nationally.';
 }
 
 interface ProfileFieldsProps {
   control: Control<Profile>;
-  locks?: Locks;
+  /** Absent during setup. */
+  user?: Me['user'];
 }
 
-export function ProfileFields({ control, locks = UNLOCKED }: ProfileFieldsProps): ReactNode {
+export function ProfileFields({ control, user }: ProfileFieldsProps): ReactNode {
   return (
     <>
-      <HandleField control={control} />
+      <HandleField control={control} own={user?.handle} />
       <Controller
         control={control}
         name="displayName"
@@ -56,7 +55,7 @@ export function ProfileFields({ control, locks = UNLOCKED }: ProfileFieldsProps)
           <Field
             label="Sex category"
             hint={
-              locks.sexCategoryLocked
+              user?.sexCategoryLocked
                 ? 'Fixed since your first verified record. Contact support to change it.'
                 : 'Sets your score and rankings. It is fixed after your first approval.'
             }
@@ -67,7 +66,7 @@ export function ProfileFields({ control, locks = UNLOCKED }: ProfileFieldsProps)
               options={SEX_OPTIONS}
               value={field.value}
               onChange={field.onChange}
-              disabled={locks.sexCategoryLocked}
+              disabled={user?.sexCategoryLocked}
             />
           </Field>
         )}
@@ -82,9 +81,9 @@ export function ProfileFields({ control, locks = UNLOCKED }: ProfileFieldsProps)
             options={COUNTRY_OPTIONS}
             value={field.value}
             onChange={field.onChange}
-            hint={countryHint(locks)}
+            hint={countryHint(user)}
             error={fieldState.error?.message}
-            disabled={locks.countryLockedUntil !== null}
+            disabled={Boolean(user?.countryLockedUntil)}
           />
         )}
       />

@@ -2,7 +2,7 @@ import { countryName } from '@vpr/shared/accounts';
 import type { Me } from '@vpr/shared/me';
 import { formatScore } from '@vpr/shared/scoring';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { TierBadge, TierTag } from '@/components/tier-badge';
 import {
   Card,
@@ -38,7 +38,7 @@ export function ProfileScreen(): ReactNode {
     >
       <LifterCard me={useMe()} />
       {MENU.map(({ title, items }) => (
-        <Column key={title} gap="xs">
+        <Fragment key={title}>
           <SectionHeader title={title} />
           <RowGroup>
             {items.map(({ path, label, detail, icon }) => (
@@ -51,7 +51,7 @@ export function ProfileScreen(): ReactNode {
               />
             ))}
           </RowGroup>
-        </Column>
+        </Fragment>
       ))}
     </Screen>
   );

@@ -7,8 +7,10 @@ import {
 } from '@vpr/shared/accounts';
 import { useState, type ReactNode } from 'react';
 import { Controller, useForm, useFormState, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { api, beginSession } from '@/api';
 import { Button, Column, IconButton, Notice, ScreenHeader, TextField } from '@/components/ui';
+import { space } from '@/theme';
 import { showRefusal } from '../form-refusal';
 
 export type Intent = EmailAuth['intent'];
@@ -52,7 +54,9 @@ export function EmailForm({ startAs, onBack }: EmailFormProps): ReactNode {
 
   return (
     <Column gap="lg">
-      <ScreenHeader title={WORDS[intent].title} back={onBack} />
+      <View style={styles.header}>
+        <ScreenHeader title={WORDS[intent].title} back={onBack} />
+      </View>
       <Controller
         control={control}
         name="email"
@@ -109,3 +113,8 @@ export function EmailForm({ startAs, onBack }: EmailFormProps): ReactNode {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  // The header brings gutters of its own.
+  header: { marginHorizontal: -space.lg, marginVertical: -space.sm },
+});
