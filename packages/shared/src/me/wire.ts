@@ -3,13 +3,16 @@ import { userSchema } from '../accounts';
 import { standingSchema } from '../scoring';
 import { quotaSchema } from '../submissions';
 
-export const recordSchema = z.object({
+const verifiedWeightSchema = z.object({
   kg: z.number(),
   verifiedAt: z.iso.datetime(),
   expiresAt: z.iso.datetime(),
+});
+
+export const recordSchema = verifiedWeightSchema.extend({
   lapsed: z.boolean(),
   /** The record that takes over when this one lapses, if there is one. */
-  successor: z.object({ kg: z.number(), expiresAt: z.iso.datetime() }).optional(),
+  successor: verifiedWeightSchema.optional(),
 });
 export type RecordView = z.infer<typeof recordSchema>;
 

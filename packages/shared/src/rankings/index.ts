@@ -1,2 +1,3 @@
 export * from './boards';
 export * from './wire';
+export * from './words';
