@@ -1,16 +1,19 @@
-// Checks the Swift and Kotlin that can be checked without a vendor's SDK.
+// Checks the native code that can be checked without a vendor's SDK.
 // `npm run test:native -- WORD` runs only the checks whose names contain WORD.
-import { swiftChecks } from './native/swift-checks.js';
+import { announce } from './lib/run.js';
+import { install } from './lib/steps.js';
 
-/** Each check has a `name` and a `run` that throws unless it passes. */
-const CHECKS = [...swiftChecks];
+await install();
+
+/** Each has a `name`, and a `check` that throws or exits unless it passes. They need the install. */
+const CHECKS = [...(await import('./native/swift-checks.js')).swiftChecks];
 
 const word = (process.argv[2] ?? '').toLowerCase();
 const chosen = CHECKS.filter(({ name }) => name.toLowerCase().includes(word));
 if (chosen.length === 0) throw new Error(`No check is named "${word}".`);
 
-for (const { name, run } of chosen) {
-  console.log(`\n== ${name}`);
-  await run();
+for (const { name, check } of chosen) {
+  announce(name);
+  await check();
 }
-console.log(`\nPassed: ${chosen.map(({ name }) => name).join('; ')}.`);
+announce(`Passed: ${chosen.map(({ name }) => name).join('; ')}`);

@@ -1,17 +1,18 @@
 import { dirname } from 'node:path';
+import { run } from '../lib/run.js';
 import { findSwift } from './swift-compiler.js';
-import { mustRun, sourceFiles } from './tools.js';
+import { runLine, sourceFiles } from './tools.js';
 
 const WATCH_PACKAGE = 'apps/mobile/targets';
 
 async function swift(...commandLine) {
-  mustRun((await findSwift())(commandLine));
+  await runLine((await findSwift())(commandLine));
 }
 
 export const swiftChecks = [
   {
     name: 'Swift package tests',
-    async run() {
+    async check() {
       for (const manifest of sourceFiles('*/Package.swift')) {
         await swift('swift', 'test', '--package-path', dirname(manifest));
       }
@@ -20,7 +21,7 @@ export const swiftChecks = [
   {
     // Files that import Apple's frameworks cannot be type-checked here.
     name: 'Swift syntax',
-    async run() {
+    async check() {
       const files = sourceFiles('*.swift');
       const parseEach = 'for file; do swiftc -frontend -parse "$file"; done';
       await swift('sh', '-ec', parseEach, 'sh', ...files);
@@ -29,12 +30,11 @@ export const swiftChecks = [
   },
   {
     name: 'Swift watch against TypeScript phone',
-    async run() {
+    async check() {
       await swift('swift', 'build', '--package-path', WATCH_PACKAGE);
       const watch = (await findSwift())([`${WATCH_PACKAGE}/.build/debug/WatchCoreProcess`]);
-      const vitest = [process.execPath, 'node_modules/vitest/vitest.mjs', 'run'];
-      mustRun([...vitest, '--config', 'apps/mobile/test/watch/swift.config.ts'], {
-        env: { ...process.env, WATCH_CORE_COMMAND: JSON.stringify(watch) },
+      await run('vitest', ['run', '--config', 'apps/mobile/test/watch/swift.config.ts'], {
+        env: { WATCH_CORE_COMMAND: JSON.stringify(watch) },
       });
     },
   },

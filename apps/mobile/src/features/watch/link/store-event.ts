@@ -12,7 +12,12 @@ const NOTHING: EventWrite = async () => {};
  * is gone, or whose set is ticked already, changes nothing.
  */
 export async function prepareEvent(log: TrainingLog, event: WatchEvent): Promise<EventWrite> {
-  if ('average' in event) return () => log.active.setAvgHeartRate(event.workoutId, event.average);
+  if ('average' in event) {
+    // A watch that has not heard of the finish measures on. Its last average will leave that out.
+    const endedAt = (await log.findWorkout(event.workoutId))?.endedAt;
+    if (endedAt && event.at > Date.parse(endedAt)) return NOTHING;
+    return () => log.active.setAvgHeartRate(event.workoutId, event.average);
+  }
 
   if ('rest' in event) {
     const { afterSetId, endsAt } = event.rest;
