@@ -39,6 +39,8 @@ const config: ExpoConfig = {
       },
     ],
     'expo-background-task',
+    'expo-sqlite',
+    'expo-live-activity',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#4C6608' }],
     [
       'expo-splash-screen',

@@ -171,6 +171,21 @@ CREATE TABLE "submissions" (
 	"refusal" text
 );
 --> statement-breakpoint
+CREATE TABLE "training_cursors" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"sequence" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "training_rows" (
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"id" text NOT NULL,
+	"sequence" bigint NOT NULL,
+	"version" jsonb,
+	"workout_id" text,
+	CONSTRAINT "training_rows_user_id_kind_id_pk" PRIMARY KEY("user_id","kind","id")
+);
+--> statement-breakpoint
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lifters" ADD CONSTRAINT "lifters_id_users_id_fk" FOREIGN KEY ("id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -182,6 +197,8 @@ ALTER TABLE "verified_records" ADD CONSTRAINT "verified_records_user_id_users_id
 ALTER TABLE "quotas" ADD CONSTRAINT "quotas_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "submissions" ADD CONSTRAINT "submissions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "submissions" ADD CONSTRAINT "submissions_judge_id_users_id_fk" FOREIGN KEY ("judge_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "training_cursors" ADD CONSTRAINT "training_cursors_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "training_rows" ADD CONSTRAINT "training_rows_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "credentials_user_id_index" ON "credentials" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "lifters_samples" ON "lifters" USING btree ("role") WHERE "lifters"."is_sample";--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -205,4 +222,6 @@ CREATE INDEX "submissions_queue" ON "submissions" USING btree ("priority","submi
 CREATE INDEX "submissions_queue_by_kind" ON "submissions" USING btree ("kind","priority","submitted_at","id") WHERE state in ('pending', 'in_review');--> statement-breakpoint
 CREATE INDEX "submissions_undecided" ON "submissions" USING btree ("submitted_at","id") WHERE state in ('recorded', 'uploading', 'pending', 'in_review');--> statement-breakpoint
 CREATE INDEX "submissions_kept_videos" ON "submissions" USING btree ("state","decided_at") WHERE "submissions"."video_key" is not null and "submissions"."decided_at" is not null;--> statement-breakpoint
-CREATE UNIQUE INDEX "submissions_unused_video" ON "submissions" USING btree (("video" ->> 'sha256')) WHERE state <> 'expired';
+CREATE UNIQUE INDEX "submissions_unused_video" ON "submissions" USING btree (("video" ->> 'sha256')) WHERE state <> 'expired';--> statement-breakpoint
+CREATE INDEX "training_rows_user_id_sequence_index" ON "training_rows" USING btree ("user_id","sequence");--> statement-breakpoint
+CREATE INDEX "training_rows_user_id_workout_id_index" ON "training_rows" USING btree ("user_id","workout_id");

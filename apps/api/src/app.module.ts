@@ -5,6 +5,7 @@ import { PagesModule } from './modules/pages/pages.module';
 import { RankingsModule } from './modules/rankings/rankings.module';
 import { StatusModule } from './modules/status/status.module';
 import { SubmissionsModule } from './modules/submissions/submissions.module';
+import { TrainingModule } from './modules/training/training.module';
 
 @Module({
   imports: [
@@ -15,6 +16,7 @@ import { SubmissionsModule } from './modules/submissions/submissions.module';
     MeModule,
     RankingsModule,
     PagesModule,
+    TrainingModule,
   ],
 })
 export class AppModule {}

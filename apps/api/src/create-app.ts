@@ -30,6 +30,10 @@ export async function createApp(surroundings: Surroundings): Promise<NestFastify
     void reply.header(SERVER_TIME_HEADER, clock.now().toISOString());
     done();
   });
+  // Nest passes a route's config on to Fastify, but not its options.
+  server.addHook('onRoute', (route) => {
+    route.bodyLimit ??= (route.config as { bodyLimit?: number } | undefined)?.bodyLimit;
+  });
   serveOpenApi(app);
   await serveWebApp(server);
   return app.init();

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { visibleText } from '../core';
 import { MUSCLE_GROUPS } from '../exercises/muscles';
 import { WEEK_STARTS } from './calendar';
 
@@ -46,11 +47,7 @@ export const bodyweightKgSchema = between(
   `Bodyweight is between ${LIMIT.bodyweightKg.min} and ${LIMIT.bodyweightKg.max} kg.`,
 );
 
-export const trainingNameSchema = z
-  .string()
-  .trim()
-  .min(1, 'Enter a name.')
-  .max(LIMIT.nameLength, `A name has at most ${LIMIT.nameLength} characters.`);
+export const trainingNameSchema = visibleText({ label: 'A name', max: LIMIT.nameLength });
 
 /**
  * Every kind of row that syncs, with its fields. Merging, the wire and the server follow from
