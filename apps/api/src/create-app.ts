@@ -4,6 +4,7 @@ import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fa
 import { LIMITS, SERVER_TIME_HEADER } from '@vpr/shared/core';
 import { AppModule } from './app.module';
 import { CoreModule, type Surroundings } from './core/core.module';
+import { serveFonts } from './core/html/fonts';
 import { ErrorFilter } from './core/http/error-filter';
 import { serveOpenApi } from './core/http/openapi';
 import { ValidationPipe } from './core/http/validation';
@@ -35,6 +36,7 @@ export async function createApp(surroundings: Surroundings): Promise<NestFastify
     route.bodyLimit ??= (route.config as { bodyLimit?: number } | undefined)?.bodyLimit;
   });
   serveOpenApi(app);
+  serveFonts(server);
   await serveWebApp(server);
   return app.init();
 }
