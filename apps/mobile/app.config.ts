@@ -9,7 +9,18 @@ const config: ExpoConfig = {
   version: '0.1.0',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: appId },
+  ios: {
+    bundleIdentifier: appId,
+    appleTeamId: process.env.VPR_APPLE_TEAM_ID,
+    // HealthKit is the only way to launch the watch app.
+    entitlements: { 'com.apple.developer.healthkit': true },
+    infoPlist: {
+      NSHealthShareUsageDescription:
+        'Your watch shows your heart rate while you train. Only each workout’s average is kept with your training log, and only you see it.',
+      NSHealthUpdateUsageDescription:
+        'Starting a workout opens it on your watch, which saves it to Health when you finish.',
+    },
+  },
   android: {
     package: appId,
     adaptiveIcon: {
@@ -39,6 +50,7 @@ const config: ExpoConfig = {
       },
     ],
     'expo-background-task',
+    '@bacons/apple-targets',
     'expo-sqlite',
     'expo-live-activity',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#4C6608' }],

@@ -13,6 +13,7 @@ import {
   Text,
   toast,
 } from '@/components/ui';
+import { WatchRow } from '@/features/watch/watch-row';
 import { useServerConfig } from './config';
 import { useMe } from './me';
 import { profileOf, saveProfile } from './profile/save-profile';
@@ -55,6 +56,9 @@ export function SettingsScreen(): ReactNode {
       <Card>
         <UnitField value={user.unit} onChange={changeUnit} />
       </Card>
+      <RowGroup>
+        <WatchRow />
+      </RowGroup>
 
       <RowGroup>
         <ListRow

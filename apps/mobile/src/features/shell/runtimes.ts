@@ -9,6 +9,7 @@ interface Runtime {
 const RUNTIMES: (() => Promise<Runtime>)[] = [
   // One line a feature: () => import('@/features/NAME/runtime'),
   () => import('@/features/workout/runtime'),
+  () => import('@/features/watch/runtime'),
   () => import('@/features/uploads/runtime'),
   () => import('@/features/notifications/runtime'),
 ];

@@ -1,4 +1,5 @@
 import { WakeWatch } from '@modules/wake-watch';
+import { AppState } from 'react-native';
 import {
   getIsPaired,
   getIsWatchAppInstalled,
@@ -8,6 +9,9 @@ import {
   watchEvents,
 } from 'react-native-watch-connectivity';
 import type { WatchPort, WatchStatus } from './types';
+
+/** The session knows of no watch until it has activated, and the library does not say when. */
+const ACTIVATION_MS = 2_000;
 
 async function readStatus(): Promise<WatchStatus> {
   if (!(await getIsPaired())) return 'unpaired';
@@ -24,7 +28,12 @@ export const watchPort: WatchPort = {
   onStatus(listener) {
     const report = (): void => void readStatus().then(listener);
     report();
+    const activation = setTimeout(report, ACTIVATION_MS);
+    const foreground = AppState.addEventListener('change', report);
     return stopAll([
+      () => clearTimeout(activation),
+      () => foreground.remove(),
+      watchEvents.on('message', report),
       watchEvents.on('paired', report),
       watchEvents.on('installed', report),
       watchEvents.on('reachability', report),

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Figure, ProgressLine, Row, Text } from '@/components/ui';
+import { LivePulse } from '@/features/watch/live-pulse';
 import { space } from '@/theme';
 import { formatClock } from '../format';
 import { useLog } from '../log-context';
@@ -28,6 +29,7 @@ export function ProgressStrip({ startedAt }: { startedAt: number }): ReactNode {
           </Text>
           <Figure value={done} unit={`of ${sets.length}`} />
         </View>
+        <LivePulse />
       </Row>
     </View>
   );
