@@ -1,4 +1,5 @@
-// Redraws the clips listed in apps/api/assets/clips/clips.json. Needs ffmpeg with libx264.
+// Redraws the clips listed in apps/api/assets/clips/clips.json, or only those named.
+// Needs ffmpeg with libx264.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
@@ -27,6 +28,7 @@ async function encode(clip) {
   if (code !== 0) throw new Error(`ffmpeg could not write ${file}`);
 }
 
+const names = process.argv.slice(2);
 for (const clip of JSON.parse(await readFile(new URL('clips.json', FOLDER), 'utf8'))) {
-  await encode(clip);
+  if (names.length === 0 || names.includes(clip.name)) await encode(clip);
 }

@@ -3,6 +3,7 @@
 import { CustomSource, EncodedPacketSink, Input, MATROSKA, MP4, QTFF, WEBM } from 'mediabunny';
 
 const MAX_FRAMES = 100_000;
+const MAX_LOST_SECONDS = 1;
 const awaitedReads = new Map();
 let lastReadId = 0;
 
@@ -24,8 +25,9 @@ async function demux(input) {
   for await (const packet of sink.packets(undefined, undefined, { metadataOnly: true })) {
     if (frames.push({ at: packet.timestamp, lasts: packet.duration }) > MAX_FRAMES) return null;
   }
-  // A file cut short keeps its index, so only reading the last frame shows the loss.
-  if (frames.length === 0 || !(await sink.getPacket(Infinity))) return null;
+  // The parser passes over frames that a file cut short has lost; its header still counts them.
+  const lostSeconds = (await track.getDurationFromMetadata()) - (await input.computeDuration());
+  if (lostSeconds > MAX_LOST_SECONDS) return null;
 
   const { raw = {} } = await input.getMetadataTags();
   return {

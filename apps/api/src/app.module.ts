@@ -3,6 +3,7 @@ import { AccountsModule } from './modules/accounts/accounts.module';
 import { MeModule } from './modules/me/me.module';
 import { PagesModule } from './modules/pages/pages.module';
 import { RankingsModule } from './modules/rankings/rankings.module';
+import { SamplesModule } from './modules/samples/samples.module';
 import { StatusModule } from './modules/status/status.module';
 import { SubmissionsModule } from './modules/submissions/submissions.module';
 import { TrainingModule } from './modules/training/training.module';
@@ -13,6 +14,7 @@ import { TrainingModule } from './modules/training/training.module';
     StatusModule,
     AccountsModule,
     SubmissionsModule,
+    SamplesModule,
     MeModule,
     RankingsModule,
     PagesModule,

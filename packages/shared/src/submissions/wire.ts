@@ -62,6 +62,7 @@ export const submissionSchema = z.object({
   video: z
     .object({
       durationSeconds: z.number(),
+      contentType: z.string(),
       size: z.int(),
       sha256: z.string(),
       keptUntil: instant.nullable(),

@@ -8,6 +8,7 @@ import {
   type VideoFacts,
 } from '@vpr/shared/submissions';
 import type { Db } from '../../core/database/db';
+import { contentTypeOf } from '../media/video/video-facts';
 import { queuePlaceOf } from './queue.queries';
 import type { SubmissionRow } from './submissions.tables';
 
@@ -66,6 +67,7 @@ export async function viewOf(db: Db, row: SubmissionRow, now: Date): Promise<Sub
     refusal: row.refusal,
     video: video && {
       durationSeconds: video.facts.durationSeconds,
+      contentType: contentTypeOf(video.facts),
       size: video.facts.size,
       sha256: video.facts.sha256,
       keptUntil: iso(video.until),

@@ -16,6 +16,12 @@ export interface ReadVideo {
   frameTimes: number[];
 }
 
+const CONTENT_TYPES: Record<string, string> = {
+  'QuickTime File Format': 'video/quicktime',
+  WebM: 'video/webm',
+  Matroska: 'video/x-matroska',
+};
+
 const RECORDER_TAGS = [
   'com.apple.quicktime.make',
   'com.apple.quicktime.model',
@@ -38,6 +44,10 @@ const GAP_FRAMES = 5;
 const MAX_GAPS = 10;
 
 const toMicroseconds = (seconds: number) => Math.round(seconds * 1e6) / 1e6;
+
+export function contentTypeOf({ container }: VideoFacts): string {
+  return CONTENT_TYPES[container] ?? 'video/mp4';
+}
 
 function recorderOf(tags: Record<string, string>): string | null {
   const words = RECORDER_TAGS.flatMap((tag) => {

@@ -6,16 +6,9 @@ import { Db } from '../../../core/database/db';
 import { updateFile } from '../media.queries';
 import { MediaStore } from '../stores/media-store';
 import { Demuxer } from './demuxer';
-import { describeVideo } from './video-facts';
+import { contentTypeOf, describeVideo } from './video-facts';
 
 const DEMUXERS = 3;
-
-const CONTENT_TYPES: Record<string, string> = {
-  MP4: 'video/mp4',
-  'QuickTime File Format': 'video/quicktime',
-  WebM: 'video/webm',
-  Matroska: 'video/x-matroska',
-};
 
 @Injectable()
 export class VideoReader implements OnModuleDestroy {
@@ -37,7 +30,7 @@ export class VideoReader implements OnModuleDestroy {
     if (!video) return null;
 
     const { facts, frameTimes } = video;
-    await updateFile(this.db, key, { contentType: CONTENT_TYPES[facts.container], frameTimes });
+    await updateFile(this.db, key, { contentType: contentTypeOf(facts), frameTimes });
     return facts;
   }
 

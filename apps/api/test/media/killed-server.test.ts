@@ -1,0 +1,51 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { expect, it, onTestFinished } from 'vitest';
+import { createClient, ok } from '../support/client';
+import { openUpload, takeOf, uploadVideo, videoFor } from '../support/takes';
+import { startVpr } from '../support/vpr-process';
+import { sha256, stallUpload } from './support';
+
+const MB = 1024 * 1024;
+
+it('resumes an upload from its last byte after the server is killed', async () => {
+  const data = await mkdtemp(join(tmpdir(), 'vpr-killed-'));
+  const start = () => startVpr(['local', '--empty', '--port', '0', '--data', data]);
+  let server = await start();
+  onTestFinished(async () => {
+    await server.stop();
+    await rm(data, { recursive: true });
+  });
+
+  const credentials = {
+    intent: 'sign-up',
+    email: 'lifter@example.test',
+    password: 'a long password',
+  };
+  const { token } = await ok(createClient(server.url).post('/auth/email', credentials));
+  const lifter = () => createClient(server.url, token);
+  const profile = {
+    handle: 'lifter',
+    displayName: 'Test',
+    sexCategory: 'female',
+    country: 'NO',
+    unit: 'kg',
+  };
+  await ok(lifter().put('/me/profile', profile));
+
+  const video = videoFor('squat', 8 * MB);
+  const { id } = await ok(lifter().post('/submissions', takeOf()));
+  const target = () => ok(openUpload(lifter(), id, video.length));
+  stallUpload(await target(), video.length, video.subarray(0, 3 * MB));
+  await expect.poll(async () => (await target()).offset, { timeout: 30_000 }).toBe(3 * MB);
+  await server.stop('SIGKILL');
+
+  server = await start();
+  expect((await target()).offset).toBe(3 * MB);
+  expect(await ok(uploadVideo(lifter(), id, video))).toMatchObject({
+    state: 'pending',
+    video: { sha256: sha256(video) },
+  });
+  expect((await ok(lifter().get('/me'))).quota.prTriesLeft).toBe(2);
+});
