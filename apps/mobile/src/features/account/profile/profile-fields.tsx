@@ -1,5 +1,5 @@
 import type { Profile } from '@vpr/shared/accounts';
-import type { Me } from '@vpr/shared/me';
+import { COUNTRY_CHANGE_DAYS, type Me } from '@vpr/shared/me';
 import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
 import { Controller, type Control } from 'react-hook-form';
@@ -18,7 +18,7 @@ function countryHint(user?: Me['user']): string {
     return `You can change this again on ${format(user.countryLockedUntil, 'd MMMM yyyy')}.`;
   }
   return user?.sexCategoryLocked
-    ? 'You can change this once in 90 days.'
+    ? `You can change this once in ${COUNTRY_CHANGE_DAYS} days.`
     : 'Where you are ranked nationally.';
 }
 
