@@ -73,6 +73,21 @@ CREATE TABLE "subscriptions" (
 	"access_until" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "judging_events" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "judging_events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"submission_id" uuid,
+	"judge_id" uuid,
+	"action" text NOT NULL,
+	"kind" text NOT NULL,
+	"priority" text NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	"reason" text,
+	"note" text,
+	"waited_seconds" double precision,
+	"held_seconds" double precision,
+	"reversed" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "media_files" (
 	"key" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_id" uuid,
@@ -190,6 +205,8 @@ ALTER TABLE "credentials" ADD CONSTRAINT "credentials_user_id_users_id_fk" FOREI
 ALTER TABLE "lifters" ADD CONSTRAINT "lifters_id_users_id_fk" FOREIGN KEY ("id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "judging_events" ADD CONSTRAINT "judging_events_submission_id_submissions_id_fk" FOREIGN KEY ("submission_id") REFERENCES "public"."submissions"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "judging_events" ADD CONSTRAINT "judging_events_judge_id_users_id_fk" FOREIGN KEY ("judge_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_files" ADD CONSTRAINT "media_files_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profile_pages" ADD CONSTRAINT "profile_pages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "standings" ADD CONSTRAINT "standings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -205,6 +222,9 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "verifications_identifier_index" ON "verifications" USING btree ("identifier");--> statement-breakpoint
 CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "judging_events_by_submission" ON "judging_events" USING btree ("submission_id");--> statement-breakpoint
+CREATE INDEX "judging_events_by_judge" ON "judging_events" USING btree ("judge_id","id");--> statement-breakpoint
+CREATE INDEX "judging_events_verdicts" ON "judging_events" USING btree ("at") WHERE action in ('approve', 'reject', 'void');--> statement-breakpoint
 CREATE INDEX "media_files_owner_id_index" ON "media_files" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "media_files_discarded" ON "media_files" USING btree ("key") WHERE "media_files"."owner_id" is null;--> statement-breakpoint
 CREATE INDEX "standings_valid_until" ON "standings" USING btree ("valid_until");--> statement-breakpoint

@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { AccountsModule } from './modules/accounts/accounts.module';
+import { JudgingModule } from './modules/judging/judging.module';
 import { MeModule } from './modules/me/me.module';
 import { PagesModule } from './modules/pages/pages.module';
 import { RankingsModule } from './modules/rankings/rankings.module';
@@ -17,6 +18,7 @@ import { TrainingModule } from './modules/training/training.module';
     SamplesModule,
     MeModule,
     RankingsModule,
+    JudgingModule,
     PagesModule,
     TrainingModule,
   ],

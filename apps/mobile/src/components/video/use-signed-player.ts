@@ -87,3 +87,11 @@ export function useSignedPlayer({ url, renewUrl, startAt = 0 }: SignedSource): S
     retry: () => void renew(),
   };
 }
+
+// A browser rejects a start that a pause overtakes, and expo-video drops that promise.
+if (process.env.EXPO_OS === 'web') {
+  window.addEventListener('unhandledrejection', (event) => {
+    const { reason } = event;
+    if (reason instanceof DOMException && reason.message.includes('play()')) event.preventDefault();
+  });
+}

@@ -10,13 +10,14 @@ interface Shortcut {
 
 const VERDICT = {
   approve: { keys: ['a'], cap: 'A', does: 'Choose approve' },
-  reason: { keys: [...'12345678'], cap: '1–8', does: 'Choose a reason to reject' },
+  reason: { keys: [...'1234567'], cap: '1–7', does: 'Choose a reason to reject' },
   void: { keys: ['v'], cap: 'V', does: 'Choose void: the file will not play' },
   confirm: { keys: ['Enter'], cap: 'Enter', does: 'Give the verdict and open the next' },
   note: { keys: ['n'], cap: 'N', does: 'Type a note; Enter or Esc leaves it' },
   markFrame: { keys: ['f'], cap: 'F', does: 'Attach this frame to a rejection' },
   undo: { keys: ['u'], cap: 'U', does: 'Undo the last verdict' },
-  resend: { keys: ['r'], cap: 'R', does: 'Send a failed verdict again' },
+  resend: { keys: ['r'], cap: 'R', does: 'Send failed verdicts again' },
+  dismiss: { keys: ['Delete'], cap: 'Delete', does: 'Drop a failed verdict' },
 } satisfies Record<string, Shortcut>;
 
 const PLAYBACK = {

@@ -27,7 +27,8 @@ export interface Playback {
   step: (frames: number) => void;
   jump: (seconds: number) => void;
   toggle: () => void;
-  play: () => void;
+  /** Starts a video that has only just loaded, unless the judge got to it first. */
+  playIfUntouched: () => void;
   /** Pauses, and returns the frame that stays on screen. */
   hold: () => number;
   markLoop: () => void;
@@ -61,8 +62,10 @@ export function usePlayback(video: SignedPlayer, times: FrameTimes, speed: numbe
   const [loop, setLoop] = useState<Loop | null>(null);
   // Key presses can outrun rendering, and each must start from where the last one ended.
   const now = useRef({ frame: 0, playing: false });
+  const touched = useRef(false);
 
   function record(next: { frame: number; playing: boolean }): void {
+    touched.current = true;
     now.current = next;
     setFrame(next.frame);
     setPlaying(next.playing);
@@ -147,7 +150,9 @@ export function usePlayback(video: SignedPlayer, times: FrameTimes, speed: numbe
       else show(target);
     },
     toggle: () => (now.current.playing ? void hold() : play()),
-    play,
+    playIfUntouched() {
+      if (!touched.current) play();
+    },
     hold,
     markLoop,
   };

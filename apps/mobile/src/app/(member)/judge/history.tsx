@@ -1,0 +1,1 @@
+export { JudgeHistoryScreen as default } from '@/features/judging/history/history-screen';
