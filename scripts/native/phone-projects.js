@@ -46,6 +46,7 @@ function checkWatchSettings(settings, phoneId) {
   assert.equal(settings.INFOPLIST_KEY_WKCompanionAppBundleIdentifier, phoneId);
   assert.equal(info.WKApplication, true);
   assert.deepEqual(info.WKBackgroundModes, ['workout-processing']);
+  assert.deepEqual(info.UIBackgroundModes, ['audio']);
 
   const icons = readdirSync(join(WATCH_SOURCES, 'Assets.xcassets/AppIcon.appiconset'));
   assert.ok(

@@ -33,9 +33,13 @@ export const swiftChecks = [
     async check() {
       await swift('swift', 'build', '--package-path', WATCH_PACKAGE);
       const watch = (await findSwift())([`${WATCH_PACKAGE}/.build/debug/WatchCoreProcess`]);
-      await run('vitest', ['run', '--config', 'apps/mobile/test/watch/swift.config.mts'], {
-        env: { WATCH_CORE_COMMAND: JSON.stringify(watch) },
-      });
+      await run(
+        'vitest',
+        ['run', '--reporter', 'dot', '--config', 'apps/mobile/test/watch/swift.config.mts'],
+        {
+          env: { WATCH_CORE_COMMAND: JSON.stringify(watch) },
+        },
+      );
     },
   },
 ];

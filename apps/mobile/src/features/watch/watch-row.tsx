@@ -1,20 +1,19 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Platform } from 'react-native';
 import { ListRow } from '@/components/ui';
+import { useHasStandIn } from './stand-in/availability';
 import { STATUS_WORDS } from './status-words';
 import { hasWatchApp, useWatch } from './store';
 
 export function WatchRow(): ReactNode {
   const status = useWatch((state) => state.status);
-  const isStandIn = Platform.OS === 'web' && hasWatchApp(status);
+  const pairing = status ? STATUS_WORDS[status].title : 'Checking…';
+  const standIn = hasWatchApp(status) ? 'Stand-in paired' : 'Try it with the stand-in watch';
   return (
     <ListRow
       icon="watch-outline"
       title="Apple Watch"
-      subtitle={
-        status ? `${STATUS_WORDS[status].title}${isStandIn ? ' · stand-in' : ''}` : 'Checking…'
-      }
+      subtitle={useHasStandIn() ? standIn : pairing}
       onPress={() => router.push('/watch')}
     />
   );

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { Platform } from 'react-native';
 import { Column, ListRow, LoadingState, RowGroup, Screen, SectionHeader } from '@/components/ui';
-import { useServerConfig } from '@/features/account/config';
 import { LogGate } from '@/features/workout/log-context';
+import { useHasStandIn } from './stand-in/availability';
 import { StandInPanel } from './stand-in/panel';
 import { STATUS_WORDS } from './status-words';
 import { hasWatchApp, useWatch } from './store';
@@ -10,7 +9,7 @@ import { hasWatchApp, useWatch } from './store';
 const HEADER = { title: 'Apple Watch', back: '/settings' } as const;
 
 export function WatchScreen(): ReactNode {
-  const hasStandIn = useServerConfig()?.mode === 'local' && Platform.OS === 'web';
+  const hasStandIn = useHasStandIn();
   const screen = (
     <Screen {...HEADER} width="form">
       {hasStandIn ? <StandInPanel /> : <Pairing />}
