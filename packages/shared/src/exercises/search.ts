@@ -30,7 +30,7 @@ function termsOf(exercise: Exercise): Terms {
     const names = [exercise.name, ...(exercise.aliases ?? [])].map(wordsOf);
     const shortForms = Object.entries(SHORT_FORMS).filter(([long]) => long === exercise.equipment);
     terms = {
-      phrases: names.map((words) => words.join('')),
+      phrases: names.map((words) => singular(words.join(''))),
       // Each word runs on into the rest of its name, so that "pullup" finds "Pull-Up".
       words: names.flatMap((words) => words.map((_, from) => words.slice(from).join(''))),
       details: [...exercise.muscleGroups, exercise.equipment ?? '', ...shortForms.flat()],
@@ -62,10 +62,13 @@ function matchWord({ words, details }: Terms, typed: string): number {
   return forgiven ? Match.Typo : Match.None;
 }
 
+/** "Pull ups" and "curls" name the same exercises as "pull up" and "curl". */
+const singular = (word: string): string => word.replace(/(?<=..)s$/, '');
+
 function matchOf(exercise: Exercise, typed: string[]): number {
   const terms = termsOf(exercise);
-  if (terms.phrases.includes(typed.join(''))) return Match.Exact;
-  return Math.max(Match.Name, ...typed.map((word) => matchWord(terms, word)));
+  if (terms.phrases.includes(singular(typed.join('')))) return Match.Exact;
+  return Math.max(Match.Name, ...typed.map((word) => matchWord(terms, singular(word))));
 }
 
 /**

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Chip, Icon, IconButton, Row, Text } from '@/components/ui';
 import { haptics } from '@/platform/haptics';
 import { makeStyles, space } from '@/theme';
-import { formatClock, spokenDuration } from '../format';
+import { formatClock } from '../format';
 import { attempt, useLedger, useUnit } from '../log-context';
 import type { WorkoutEditor } from '../log/editor';
 import { labelsOf, previousOf, type Block } from '../log/sheet';
@@ -26,6 +26,7 @@ export function ExerciseBlock({ editor, block, live }: ExerciseBlockProps): Reac
   const { exerciseId, sets } = block;
   const name = useLedger((state) => exerciseById(exerciseId, state.ownExercises).name);
   const restSeconds = useLedger((state) => restSecondsFor(exerciseId, state));
+  const rest = restSeconds === 0 ? 'Off' : formatClock(restSeconds);
   const [menu, setMenu] = useState<'exercise' | 'rest' | null>(null);
   const [menuSetId, setMenuSetId] = useState<string | null>(null);
   const menuSet = sets.find(({ id }) => id === menuSetId);
@@ -45,8 +46,8 @@ export function ExerciseBlock({ editor, block, live }: ExerciseBlockProps): Reac
         {live && (
           <Chip
             icon="timer-outline"
-            label={restSeconds === 0 ? 'Off' : formatClock(restSeconds)}
-            aria-label={`${name} rest: ${restSeconds === 0 ? 'off' : spokenDuration(restSeconds)}`}
+            label={rest}
+            aria-label={`${name} rest: ${rest}`}
             onPress={() => setMenu('rest')}
           />
         )}
