@@ -19,10 +19,10 @@ async function planSquats(page: Page, sets: number) {
   for (let set = 2; set <= sets; set++) await button(page, 'Add set to Squat').click();
 }
 
+/** Always a double tap, which must count once. */
 async function tapDone(page: Page) {
-  // Any sooner after the last one, it would count as the second half of a double tap.
-  await page.waitForTimeout(WATCH_RULES.doubleTapMs);
   await faceOf(page).getByRole('button', { name: 'Done' }).dblclick();
+  await page.waitForTimeout(WATCH_RULES.doubleTapMs);
 }
 
 test('sets marked on the watch, in and out of reach, reach the finished workout with its average', async ({
@@ -70,7 +70,6 @@ test('sets marked on the watch, in and out of reach, reach the finished workout 
     await screenshots(page, 'watch-out-of-reach');
     await tapDone(page);
     await expect(face).toContainText('Out of reach · 2 sets saved');
-    await page.waitForTimeout(300);
     await page.reload();
     await expect(face).toContainText('Out of reach · 2 sets saved');
     await expect(onThePhone(page)).toContainText('2 of 4 sets done');

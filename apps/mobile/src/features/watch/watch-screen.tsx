@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Column, ListRow, LoadingState, RowGroup, Screen, SectionHeader } from '@/components/ui';
+import { ListRow, LoadingState, RowGroup, Screen, SectionHeader } from '@/components/ui';
 import { LogGate } from '@/features/workout/log-context';
 import { useHasStandIn } from './stand-in/availability';
 import { StandInPanel } from './stand-in/panel';
@@ -36,7 +36,7 @@ function Pairing(): ReactNode {
 
 function Guide(): ReactNode {
   return (
-    <Column gap="xs">
+    <>
       <SectionHeader title="On your wrist" />
       <RowGroup>
         <ListRow
@@ -55,6 +55,6 @@ function Guide(): ReactNode {
           subtitle="Only each workout's average is kept, and only you see it. If it shows --, allow heart rate and workouts in the Health app."
         />
       </RowGroup>
-    </Column>
+    </>
   );
 }
