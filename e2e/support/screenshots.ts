@@ -21,4 +21,5 @@ export async function screenshots(page: Page, name: string): Promise<void> {
     }
   }
   await page.setViewportSize(original);
+  await page.emulateMedia({ colorScheme: 'dark' });
 }

@@ -41,11 +41,26 @@ function AccountGate({ admits, children }: GateProps): ReactNode {
   }
 
   const stage = account.data.user.handle === null ? 'newcomer' : 'member';
-  return stage === admits ? children : <Detour from={admits} to={stage} />;
+  if (stage !== admits) return <Detour from={admits} to={stage} />;
+  return (
+    <>
+      {stage === 'member' && <Bookmark />}
+      {children}
+    </>
+  );
 }
 
-/** The link that someone followed before they could be let in. */
+/** Where to go once let in: the link that was followed, or the screen that a session ended on. */
 let wanted: Href | undefined;
+
+/** The router forgets a screen's address when its navigator unmounts, so it is noted before. */
+function Bookmark(): null {
+  const here = useAddress();
+  useEffect(() => {
+    wanted = here;
+  }, [here]);
+  return null;
+}
 
 function Detour({ from, to }: { from: Stage; to: Stage }): ReactNode {
   const here = useAddress();
@@ -54,9 +69,8 @@ function Detour({ from, to }: { from: Stage; to: Stage }): ReactNode {
   const [destination] = useState(() => destinationFor(to));
 
   useEffect(() => {
-    if (to === 'member') wanted = undefined;
-    else if (from === 'member') wanted = left ? undefined : origin;
-  }, [from, to, left, origin]);
+    if (from === 'member') wanted = left ? undefined : (wanted ?? origin);
+  }, [from, left, origin]);
 
   return <Redirect href={destination} />;
 }

@@ -1,5 +1,6 @@
 import { countryName } from '@vpr/shared/accounts';
 import type { Me } from '@vpr/shared/me';
+import { formatRank } from '@vpr/shared/rankings';
 import { formatScore } from '@vpr/shared/scoring';
 import { router } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
@@ -57,8 +58,6 @@ export function ProfileScreen(): ReactNode {
   );
 }
 
-const place = (rank: number): string => `#${rank.toLocaleString('en')}`;
-
 function LifterCard({ me: { user, standing } }: { me: Me }): ReactNode {
   const tier = standing?.tier ?? null;
   return (
@@ -92,8 +91,8 @@ function LifterCard({ me: { user, standing } }: { me: Me }): ReactNode {
             <FigureStrip
               figures={[
                 { label: 'Score', value: formatScore(standing.score) },
-                { label: 'Country', value: place(standing.countryRank) },
-                { label: 'World', value: place(standing.worldRank) },
+                { label: 'Country', value: formatRank(standing.countryRank) },
+                { label: 'World', value: formatRank(standing.worldRank) },
               ]}
             />
           </>
