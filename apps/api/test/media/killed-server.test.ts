@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, it, onTestFinished } from 'vitest';
 import { createClient, ok } from '../support/client';
+import { signUp } from '../support/sign-up';
 import { openUpload, takeOf, uploadVideo, videoFor } from '../support/takes';
 import { startVpr } from '../support/vpr-process';
 import { sha256, stallUpload } from './support';
@@ -18,21 +19,8 @@ it('resumes an upload from its last byte after the server is killed', async () =
     await rm(data, { recursive: true });
   });
 
-  const credentials = {
-    intent: 'sign-up',
-    email: 'lifter@example.test',
-    password: 'a long password',
-  };
-  const { token } = await ok(createClient(server.url).post('/auth/email', credentials));
+  const { token } = await signUp(server.url);
   const lifter = () => createClient(server.url, token);
-  const profile = {
-    handle: 'lifter',
-    displayName: 'Test',
-    sexCategory: 'female',
-    country: 'NO',
-    unit: 'kg',
-  };
-  await ok(lifter().put('/me/profile', profile));
 
   const video = videoFor('squat', 8 * MB);
   const { id } = await ok(lifter().post('/submissions', takeOf()));

@@ -14,13 +14,10 @@ import { videoFor } from '../support/takes';
 
 export const sha256 = (bytes) => createHash('sha256').update(bytes).digest('hex');
 
-/** Settings for a folder or, with TEST_S3_ENDPOINT, that store's bucket `vpr`. */
+/** A folder, unless `npm run test:s3` has started an object store. */
 export function storeUnderTest() {
-  const endpoint = process.env.TEST_S3_ENDPOINT;
-  const keys = { accessKeyId: 'test', secretAccessKey: 'test' };
-  return endpoint
-    ? { media: { kind: 's3', endpoint, region: 'us-east-1', bucket: 'vpr', ...keys } }
-    : {};
+  const bucket = process.env.TEST_S3;
+  return bucket ? { media: { kind: 's3', ...JSON.parse(bucket) } } : {};
 }
 
 /** Promises the rest of the file, sends only `bytes`, and then goes quiet like a phone in a lift. */

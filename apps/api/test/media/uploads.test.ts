@@ -55,6 +55,8 @@ describe('an upload', () => {
     expect((await sendBytes(target, video.subarray(0, 1000))).status).toBe(409);
     expect((await sendBytes(target, video, 1000)).status).toBe(413);
 
+    expect((await sendBytes(target, video.subarray(1000), 1000)).status).toBe(204);
+    // A phone that lost that answer asks again, and has nothing left to send.
     const pending = await ok(uploadVideo(lifter, id, video));
     expect(pending).toMatchObject({ state: 'pending', video: { sha256: sha256(video) } });
     expect(await ok(lifter.post(`/submissions/${id}/uploaded`))).toEqual(pending);

@@ -1,6 +1,8 @@
 import type { Readable } from 'node:stream';
+import { finished } from 'node:stream/promises';
 import { S3, S3ServiceException, type S3ClientConfig } from '@aws-sdk/client-s3';
 import { S3Store, type MetadataValue } from '@tus/s3-store';
+import type { Upload } from '@tus/server';
 import type { MediaSettings } from '../../../core/settings';
 import { MediaStore, type ByteRange } from './media-store';
 
@@ -17,13 +19,27 @@ function ignoreMissing(error: unknown): void {
 class OrderedUploads extends S3Store {
   private readonly lastPart = new Map<string, Promise<string>>();
 
-  override write(source: Readable, id: string, offset: number): Promise<number> {
+  /** Some stores list no parts for a finished upload, where tus expects them to refuse. */
+  override async getUpload(id: string): Promise<Upload> {
+    const upload = await super.getUpload(id);
+    if (await this.isJoined(id)) upload.offset = upload.size!;
+    return upload;
+  }
+
+  override async write(source: Readable, id: string, offset: number): Promise<number> {
+    // An empty last request must not join an empty list of parts over the finished file.
+    if (offset === (await this.getMetadata(id)).file.size) {
+      await finished(source.resume());
+      return offset;
+    }
     return super.write(source, id, offset).finally(() => this.lastPart.delete(id));
   }
 
   /** Joins the parts, for a server that stopped between storing the last one and joining them. */
   async finish(id: string): Promise<void> {
-    await this.finishMultipartUpload(await this.getMetadata(id), await this.retrieveParts(id));
+    if (!(await this.isJoined(id))) {
+      await this.finishMultipartUpload(await this.getMetadata(id), await this.retrieveParts(id));
+    }
     await this.clearCache(id);
   }
 
@@ -48,6 +64,10 @@ class OrderedUploads extends S3Store {
 
   protected override uploadIncompletePart(id: string, body: Readable): Promise<string> {
     return this.inTurn(id, () => super.uploadIncompletePart(id, body));
+  }
+
+  private async isJoined(Key: string): Promise<boolean> {
+    return Boolean(await this.client.headObject({ Bucket: this.bucket, Key }).catch(ignoreMissing));
   }
 
   private inTurn(id: string, send: () => Promise<string>): Promise<string> {
@@ -89,11 +109,8 @@ export class BucketStore extends MediaStore {
     await this.client.putObject({ Bucket: this.bucket, Key: key, Body: bytes });
   }
 
-  async seal(key: string): Promise<void> {
-    const stored = await this.client
-      .headObject({ Bucket: this.bucket, Key: key })
-      .catch(ignoreMissing);
-    if (!stored) await this.uploads.finish(key);
+  seal(key: string): Promise<void> {
+    return this.uploads.finish(key);
   }
 
   async read(key: string, range?: ByteRange): Promise<Readable> {
