@@ -25,9 +25,11 @@ export async function claimNext(request: NextRequest): Promise<Claim | null> {
   return (await inTurn(() => api.post<Next>('/judge/next', request))).claim;
 }
 
-/** Never fails: a claim that could not be released runs out by itself. */
+/** For a closing page, which cannot wait its turn. A claim that it fails to release runs out. */
+export function releaseAtOnce(id: string): Promise<void> {
+  return api.post(`/judge/${id}/release`, {}, OUTLIVING_THE_PAGE).catch(() => undefined);
+}
+
 export function release(id: string): Promise<void> {
-  return inTurn(() => api.post(`/judge/${id}/release`, {}, OUTLIVING_THE_PAGE)).catch(
-    () => undefined,
-  );
+  return inTurn(() => releaseAtOnce(id));
 }

@@ -1,9 +1,10 @@
-import { useEffect, useRef, useState, type ReactNode, type RefObject } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space } from '@/theme';
 
 interface ConsoleParts {
-  itemId: string;
+  /** Whichever scroll view holds the evidence. */
+  scroller: Ref<ScrollView>;
   queue: ReactNode;
   viewing: ReactNode;
   /** Floats over the top of the picture. */
@@ -15,24 +16,14 @@ interface ConsoleParts {
 /** Below this, the queue's column would leave the picture too small. */
 const QUEUE_FITS_FROM = 1180;
 
-/** Each item starts at its top, however far the last one was scrolled. */
-function useTopOnChange(itemId: string): RefObject<ScrollView | null> {
-  const scroller = useRef<ScrollView>(null);
-  useEffect(() => {
-    scroller.current?.scrollTo({ y: 0, animated: false });
-  }, [itemId]);
-  return scroller;
-}
-
 export function DeskLayout({
-  itemId,
+  scroller,
   queue,
   viewing,
   overlay,
   evidence,
   verdict,
 }: ConsoleParts): ReactNode {
-  const scroller = useTopOnChange(itemId);
   const [width, setWidth] = useState(useWindowDimensions().width);
   return (
     <View style={styles.desk} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
@@ -62,10 +53,9 @@ export function PhoneLayout({
   viewing,
   overlay,
   evidence,
-  itemId,
+  scroller,
 }: Omit<ConsoleParts, 'queue' | 'verdict'>): ReactNode {
   const { height } = useWindowDimensions();
-  const scroller = useTopOnChange(itemId);
   return (
     <View style={styles.fill}>
       <ScrollView ref={scroller} contentContainerStyle={styles.phone}>

@@ -1,7 +1,7 @@
 import { nameClaim } from '@vpr/shared/judging';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
-import { useRef, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, type ScrollView } from 'react-native';
 import { Button, goBack, Loaded, Notice, Screen } from '@/components/ui';
 import { space, useBreakpoints } from '@/theme';
 import { Evidence } from '../evidence/evidence';
@@ -36,6 +36,7 @@ export function ConsoleScreen(): ReactNode {
 function Console({ firstId }: { firstId: string }): ReactNode {
   const { wide } = useBreakpoints();
   const player = useRef<PlayerHandle>(null);
+  const scroller = useRef<ScrollView>(null);
   const sitting = useSitting(firstId);
   const queue = useQueue();
   const skipped = usePreferences((preferences) => preferences.skipped);
@@ -52,6 +53,15 @@ function Console({ firstId }: { firstId: string }): ReactNode {
     ({ id, heldBy }) => id !== sitting.id && !heldBy && !skipped.includes(id),
   );
 
+  useEffect(() => {
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [sitting.id]);
+
+  function look(seconds?: number): void {
+    if (seconds !== undefined) player.current?.showMoment(seconds);
+    if (!wide) scroller.current?.scrollTo({ y: 0 });
+  }
+
   function skip(): void {
     if (!isOpen) return;
     markSkipped(sitting.id);
@@ -64,7 +74,7 @@ function Console({ firstId }: { firstId: string }): ReactNode {
     <Verdict item={item} canGive={isOpen && !refusal} player={player} onGiven={sitting.advance} />
   );
   const parts = {
-    itemId: sitting.id,
+    scroller,
     viewing: (
       <>
         {isBetween && <BetweenItems sitting={sitting} hasNext={upcoming !== undefined} />}
@@ -73,9 +83,7 @@ function Console({ firstId }: { firstId: string }): ReactNode {
       </>
     ),
     overlay: <UndoBar onOpen={sitting.open} />,
-    evidence: item && (
-      <Evidence item={item} onShowMoment={(seconds) => player.current?.showMoment(seconds)} />
-    ),
+    evidence: item && <Evidence item={item} onLook={look} />,
   };
 
   return (

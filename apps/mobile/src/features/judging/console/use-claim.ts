@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { ApiError } from '@/api';
-import { claim, release, RENEW_CLAIM_MS } from '../claims';
+import { claim, release, releaseAtOnce, RENEW_CLAIM_MS } from '../claims';
 import { refreshQueue } from '../queries';
 import { outgoingVerdict } from '../verdict/outbox';
 import { onClosed } from './leaving';
@@ -31,13 +31,12 @@ export function useClaim(id: string, open: boolean, holder: string | undefined):
 
   useEffect(() => {
     if (!open) return;
-    const letGo = (): void => {
-      if (!outgoingVerdict(id)) void release(id).then(refreshQueue);
-    };
-    const stopWatching = onClosed(letGo);
+    const stopWatching = onClosed(() => {
+      if (!outgoingVerdict(id)) void releaseAtOnce(id);
+    });
     return () => {
       stopWatching();
-      letGo();
+      if (!outgoingVerdict(id)) void release(id).then(refreshQueue);
     };
   }, [id, open]);
 

@@ -24,10 +24,11 @@ const FLAG_ICONS: Record<Flag['code'], IconName> = {
 
 interface EvidenceProps {
   item: Case;
-  onShowMoment: (seconds: number) => void;
+  /** Turns the judge's eye to the player, at a moment of the video if one is given. */
+  onLook: (seconds?: number) => void;
 }
 
-export function Evidence({ item, onShowMoment }: EvidenceProps): ReactNode {
+export function Evidence({ item, onLook }: EvidenceProps): ReactNode {
   return (
     <Column gap="sm">
       <ClaimSummary item={item} />
@@ -42,13 +43,13 @@ export function Evidence({ item, onShowMoment }: EvidenceProps): ReactNode {
               ? undefined
               : {
                   label: `Show ${formatVideoTime(atSeconds)}`,
-                  onPress: () => onShowMoment(atSeconds),
+                  onPress: () => onLook(atSeconds),
                 }
           }
         />
       ))}
+      <LifterHistory item={item} onCompare={onLook} />
       <Checklist kind={item.kind} />
-      <LifterHistory item={item} />
       <Capture item={item} />
     </Column>
   );

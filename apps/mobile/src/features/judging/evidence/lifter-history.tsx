@@ -10,7 +10,13 @@ import { capOf } from '../keys/shortcuts';
 import { toggleComparing, usePreferences } from '../preferences';
 import { nameVerdict } from '../wording';
 
-export function LifterHistory({ item: { lifter, weighIn, earlier } }: { item: Case }): ReactNode {
+interface LifterHistoryProps {
+  item: Case;
+  onCompare: () => void;
+}
+
+export function LifterHistory({ item, onCompare }: LifterHistoryProps): ReactNode {
+  const { lifter, weighIn, earlier } = item;
   const comparing = usePreferences((preferences) => preferences.comparing);
   return (
     <Card>
@@ -28,7 +34,10 @@ export function LifterHistory({ item: { lifter, weighIn, earlier } }: { item: Ca
             icon="people"
             label={`Compare with the ${formatWeight(weighIn.kg, 'kg')} weigh-in`}
             selected={comparing}
-            onPress={toggleComparing}
+            onPress={() => {
+              toggleComparing();
+              onCompare();
+            }}
           />
           <KeyHint cap={capOf('weighIn')} />
         </Row>

@@ -34,7 +34,7 @@ export function OwnFigures(): ReactNode {
             <FigureStrip
               figures={[
                 {
-                  label: 'Typical review',
+                  label: 'Median time',
                   value: figures.medianSeconds === null ? '–' : formatSpan(figures.medianSeconds),
                 },
                 { label: 'Voided', value: figures.voided },

@@ -24,14 +24,14 @@ export function Transport({ playback, last }: { playback: Playback; last: number
 
   return (
     <Row gap="xs" style={styles.transport}>
-      <IconButton icon="caret-back" label="Previous frame" onPress={() => playback.step(-1)} />
+      <IconButton icon="play-skip-back" label="Previous frame" onPress={() => playback.step(-1)} />
       <IconButton
         icon={playback.playing ? 'pause' : 'play'}
         label={playback.playing ? 'Pause' : 'Play'}
         variant="primary"
         onPress={playback.toggle}
       />
-      <IconButton icon="caret-forward" label="Next frame" onPress={() => playback.step(1)} />
+      <IconButton icon="play-skip-forward" label="Next frame" onPress={() => playback.step(1)} />
       <Segmented
         label="Speed"
         options={SPEED_CHOICES}
