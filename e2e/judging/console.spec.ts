@@ -29,6 +29,8 @@ testWithOwnServer('ten items are judged by keyboard alone', async ({ page, serve
   await screenshots(page, 'judge-keys');
   await press(page, 'a', 'Escape');
   await expect(page.getByText('Step one frame')).toBeHidden();
+  await press(page, 'PageDown', 'PageDown');
+  await expect(page.getByText('The file says')).toBeInViewport();
   await press(page, 'Home', 'l', 'f', '1', 'n');
   await page.keyboard.type('a shade high, say 2 cm');
   await press(page, 'Enter', 'Enter');

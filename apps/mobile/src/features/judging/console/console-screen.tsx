@@ -67,7 +67,15 @@ function Console({ firstId }: { firstId: string }): ReactNode {
     markSkipped(sitting.id);
     sitting.advance();
   }
-  useCommands({ skip, release: leave, history: () => router.push('/judge/history') });
+  useCommands({
+    skip,
+    release: leave,
+    history: () => router.push('/judge/history'),
+    evidence(key) {
+      const element: HTMLElement | undefined = scroller.current?.getScrollableNode();
+      element?.scrollBy(0, (key === 'PageUp' ? -0.8 : 0.8) * element.clientHeight);
+    },
+  });
 
   const Verdict = wide ? VerdictPanel : VerdictFooter;
   const verdict = item && (

@@ -40,6 +40,12 @@ const PICTURE = {
   fit: { keys: ['0'], cap: '0', does: 'Fit the picture' },
   level: { keys: ['d'], cap: 'D', does: 'Show or hide the depth line' },
   moveLevel: { keys: ['ArrowUp', 'ArrowDown'], cap: '↑ ↓', does: 'Move the line', repeats: true },
+  evidence: {
+    keys: ['PageUp', 'PageDown'],
+    cap: 'PgUp PgDn',
+    does: 'Scroll the evidence',
+    repeats: true,
+  },
   weighIn: { keys: ['w'], cap: 'W', does: 'Compare with the weigh-in video' },
 } satisfies Record<string, Shortcut>;
 
@@ -63,7 +69,7 @@ export type CommandHandlers = Partial<Record<Command, (key: string) => void>>;
 export const SHORTCUT_GROUPS: readonly { title: string; shortcuts: Shortcut[] }[] = [
   { title: 'Verdict', shortcuts: Object.values(VERDICT) },
   { title: 'Playback', shortcuts: Object.values(PLAYBACK) },
-  { title: 'Picture', shortcuts: Object.values(PICTURE) },
+  { title: 'Picture and evidence', shortcuts: Object.values(PICTURE) },
   { title: 'Queue', shortcuts: Object.values(QUEUE) },
 ];
 

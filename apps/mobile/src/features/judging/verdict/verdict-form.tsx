@@ -57,6 +57,8 @@ export function VerdictForm({ verdict }: { verdict: VerdictControls }): ReactNod
         error={fault?.field === 'note' ? fault.message : undefined}
         hint={choice === 'approve' && note ? 'An approval carries no note.' : undefined}
         enterKeyHint="done"
+        // The web input's own blur comes a tick later, and would swallow a quick second Enter.
+        onSubmitEditing={() => noteField.current?.blur()}
         onChangeText={(typed) => editDraft(id, { note: typed })}
         onKeyPress={({ nativeEvent }) => {
           if (nativeEvent.key === 'Escape') noteField.current?.blur();
