@@ -8,9 +8,10 @@ export type { Notice, NoticeMessage, Notifier } from './types';
 const SOONEST_TRIGGER_MS = 1500;
 
 Notifications.setNotificationHandler({
-  handleNotification: async () => ({
+  handleNotification: async ({ request }) => ({
     shouldShowBanner: false,
-    shouldShowList: false,
+    // Android's ongoing workout notification stays in the shade while the app is in front.
+    shouldShowList: request.content.data?.ongoing === true,
     shouldPlaySound: false,
     shouldSetBadge: false,
   }),

@@ -102,7 +102,7 @@ export function LoadBuilder({ draft, onChange, ...field }: LoadBuilderProps): Re
 }
 
 const styles = StyleSheet.create({
-  loaded: { minHeight: TOUCH_TARGET },
+  loaded: { minHeight: TOUCH_TARGET, rowGap: 0 },
   bar: { flex: 4 },
   collars: { flex: 3 },
 });

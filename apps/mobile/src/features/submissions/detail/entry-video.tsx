@@ -14,8 +14,8 @@ function locateVideo({ id, take }: Entry): Promise<string> {
   return take ? takeFiles.locate(take.file.name) : fetchVideoUrl(id);
 }
 
-function fileNameOf({ kind, recordedAt, take }: Entry): string {
-  const contentType = take?.file.contentType ?? 'video/mp4';
+function fileNameOf({ kind, recordedAt, take, submission }: Entry): string {
+  const contentType = take?.file.contentType ?? submission?.video?.contentType ?? 'video/mp4';
   return `${kind}-${recordedAt.slice(0, 10)}.${videoExtension(contentType)}`;
 }
 
