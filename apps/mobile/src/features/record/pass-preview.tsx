@@ -66,7 +66,7 @@ export function PassPreview({ kind, kg }: PassPreviewProps): ReactNode {
       <NoGainWarning kind={kind} kg={kg} />
       <Card>
         {missing ? (
-          <Text color="muted">{`Your ${KIND_LABELS[kind].toLowerCase()} is verified. ${missing}`}</Text>
+          <Text color="muted">{`Your ${KIND_LABELS[kind].toLowerCase()} would be verified. ${missing}`}</Text>
         ) : (
           <RankedPreview kind={kind} kg={kg} />
         )}
