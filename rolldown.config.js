@@ -2,7 +2,9 @@ import { readFileSync } from 'node:fs';
 import { defineConfig } from 'rolldown';
 
 const manifest = JSON.parse(readFileSync(new URL('package.json', import.meta.url), 'utf8'));
-const installed = Object.keys({ ...manifest.dependencies, ...manifest.devDependencies });
+const installed = Object.entries({ ...manifest.dependencies, ...manifest.devDependencies })
+  .filter(([, version]) => !version.startsWith('workspace:'))
+  .map(([name]) => name);
 
 /** Bundles our source and the shared rules. What the root package installs stays outside. */
 export function nodeBundle(input, dir) {

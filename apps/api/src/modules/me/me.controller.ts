@@ -16,6 +16,11 @@ export class MeController {
     return this.me.describe(account);
   }
 
+  /** Answers 204 while the token is good, at no cost beyond checking it. */
+  @Get('session')
+  @Answers()
+  session(): void {}
+
   @Put('profile')
   @Answers(meSchema)
   saveProfile(
