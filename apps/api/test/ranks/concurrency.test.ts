@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { MEASURES } from '@vpr/shared/rankings';
 import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
@@ -57,6 +58,7 @@ it('neither deadlocks nor drifts with 8 approvers, lapses, moves and deletions a
   async function reader(deletes) {
     const elsewhere = new StandingsService(server.db, server.clock, new Sweeps());
     while (running) {
+      await setTimeout(1);
       await elsewhere.settleLapses();
       const isDue = deletes && done / (8 * APPROVALS_EACH) > 1 - doomed.length / (LIFTERS / 4);
       const lifter = isDue && doomed.pop();

@@ -1,5 +1,6 @@
 import { meOrNewcomerSchema, meSchema } from '@vpr/shared/me';
 import { describe, expect, it } from 'vitest';
+import { Sweeps } from '../../src/core/sweeps';
 import { StandingsService } from '../../src/modules/standings/standings.service';
 import { ok } from '../support/client';
 import { useServer } from '../support/server';
@@ -99,6 +100,21 @@ describe('GET /me', () => {
       records: { squat: { kg: 200, lapsed: true } },
     });
     expect(await ok(leader.get('/rankings'))).toEqual({ items: [], total: 0, me: null });
+  });
+
+  it('notices a lapse that another server brings close', async () => {
+    clearBoards();
+    const lifter = await server.lifter();
+    for (const kind of ['bodyweight', 'squat', 'bench']) await approve(server, lifter, kind, 100);
+    server.clock.advanceDays(90);
+    server.clock.advance(-1);
+    expect((await ok(lifter.get('/rankings'))).total).toBe(0);
+
+    const elsewhere = new StandingsService(server.db, server.clock, new Sweeps());
+    await approve({ ...server, app: { get: () => elsewhere } }, lifter, 'deadlift', 100);
+    expect((await ok(lifter.get('/rankings'))).total).toBe(1);
+    server.clock.advance(1);
+    expect((await ok(lifter.get('/rankings'))).total).toBe(0);
   });
 
   it('leaves the lapsed out of the ranks that an approval reports', async () => {

@@ -6,6 +6,7 @@ import {
   currentRecord,
   daysLeft,
   expiryOf,
+  nextLapse,
   scoreHistory,
   shownRecord,
   strengthAt,
@@ -69,7 +70,7 @@ describe('strength', () => {
     expect([after(170), after(100)]).toEqual([459.1, 452.6]);
   });
 
-  it('stays the same until the moment it says it is valid until', () => {
+  it('stays the same until the next lapse', () => {
     const records = fc.array(
       fc
         .tuple(fc.constantFrom(...SUBMISSION_KINDS), fc.integer({ min: 8, max: 11 }), fc.nat(80))
@@ -79,7 +80,9 @@ describe('strength', () => {
       fc.property(records, (more) => {
         const all = [...full, ...more];
         const strength = strengthAt('female', all, day(80))!;
-        expect(strengthAt('female', all, new Date(+strength.validUntil - 1))).toEqual(strength);
+        expect(strengthAt('female', all, new Date(+nextLapse(all, day(80))! - 1))).toEqual(
+          strength,
+        );
       }),
       { seed: 4 },
     );

@@ -26,6 +26,12 @@ export function daysLeft(expiresAt: Date, now: Date): number {
   return Math.min(Math.max(days, 0), RECORD_DAYS);
 }
 
+/** Until then only a judge or the operator can change what these records add up to. */
+export function nextLapse(records: readonly VerifiedRecord[], now: Date): Date | null {
+  const ahead = records.map(({ expiresAt }) => expiresAt).filter((at) => !hasLapsed(at, now));
+  return ahead.length > 0 ? new Date(Math.min(...ahead.map(Number))) : null;
+}
+
 type Order = (a: VerifiedRecord, b: VerifiedRecord) => number;
 
 const lastToExpire: Order = (a, b) => b.expiresAt.getTime() - a.expiresAt.getTime();

@@ -2,7 +2,7 @@ import type { SexCategory } from '../accounts';
 import type { Lift, SubmissionKind } from '../submissions';
 import { toHundredths } from '../weights';
 import { scoreOf, type Performance } from './dots';
-import { currentRecord, expiryOf, hasLapsed, heldSince, type VerifiedRecord } from './records';
+import { currentRecord, expiryOf, heldSince, type VerifiedRecord } from './records';
 import { tierOf, type Tier } from './tiers';
 
 /** The four weights that make a score, in kg. */
@@ -20,8 +20,6 @@ export interface Strength {
   weights: Weights;
   /** Ties on each board are listed by these, earliest first. */
   since: Record<Lift | 'score', Date>;
-  /** The next lapse. Until then only a judge or the operator can change any of this. */
-  validUntil: Date;
 }
 
 /** Null unless all three lifts and the bodyweight are current. */
@@ -45,7 +43,6 @@ export function strengthAt(
   const score = scoreOf(performanceOf(sexCategory, weights));
   const since = (record: VerifiedRecord): Date => heldSince(records, record, now);
   const completedAt = Math.max(...[squat, bench, deadlift, bodyweight].map(since).map(Number));
-  const lapses = records.map(({ expiresAt }) => expiresAt).filter((at) => !hasLapsed(at, now));
 
   return {
     score,
@@ -57,7 +54,6 @@ export function strengthAt(
       bench: since(bench),
       deadlift: since(deadlift),
     },
-    validUntil: new Date(Math.min(...lapses.map(Number))),
   };
 }
 

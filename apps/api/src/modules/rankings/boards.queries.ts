@@ -57,6 +57,8 @@ const pageLines = boardStatement<{ skipped: number }, Line & { above: number }>(
   'board-page',
   ({ sorted, since, onBoard }, value) => {
     const skipped = sql`${value('skipped')}::integer`;
+    const before = sql`${skipped} - tie.above`;
+    const after = sql`tie.above + tie.lifters - 1 - ${skipped}`;
     const inTie = sql`from standings s where ${onBoard} and ${sorted} = tie.value`;
     const key = sql`${since} as since, s.user_id`;
     const entry = sql`${sorted} as value, ${key}, s.country, s.score`;
@@ -65,11 +67,12 @@ const pageLines = boardStatement<{ skipped: number }, Line & { above: number }>(
         coalesce(p.visible, false) as "hasPage"
       from board_tie(${value('sexCategory')}, ${value('measure')}, ${value('scope')}, ${skipped}) tie
       cross join lateral (
-        (select ${key} ${inTie} and ${skipped} - tie.above <= tie.lifters / 2
-          order by since, user_id offset ${skipped} - tie.above limit 1)
+        select * from (select ${key} ${inTie} order by since, user_id offset ${before} limit 1) down
+        where ${before} <= ${after}
         union all
-        (select ${key} ${inTie} and ${skipped} - tie.above > tie.lifters / 2
-          order by since desc, user_id desc offset tie.above + tie.lifters - 1 - ${skipped} limit 1)
+        select * from (
+          select ${key} ${inTie} order by since desc, user_id desc offset ${after} limit 1) up
+        where ${before} > ${after}
       ) first
       cross join lateral (
         (select ${entry} ${inTie} and (${since}, s.user_id) >= (first.since, first.user_id)

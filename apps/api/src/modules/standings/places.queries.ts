@@ -51,7 +51,10 @@ export async function selectPlaces(
   return { country: placeIn(country), world: placeIn(WORLD) };
 }
 
-export async function selectStanding(db: Db, entry: Entry): Promise<Standing | null> {
+export async function selectStanding(
+  db: Db,
+  entry: Omit<Entry, 'validUntil'>,
+): Promise<Standing | null> {
   if (!entry.strength) return null;
   const { score, tier } = entry.strength;
   const { country, world } = await selectPlaces(db, entry, { measure: 'score', figure: score });

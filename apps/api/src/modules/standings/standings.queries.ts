@@ -1,5 +1,5 @@
 import { MEASURES } from '@vpr/shared/rankings';
-import { strengthAt, type Strength, type VerifiedRecord } from '@vpr/shared/scoring';
+import { nextLapse, strengthAt, type Strength, type VerifiedRecord } from '@vpr/shared/scoring';
 import { eq, lte, sql } from 'drizzle-orm';
 import type { Db } from '../../core/database/db';
 import { statement } from '../../core/database/statement';
@@ -16,6 +16,7 @@ export const currentScore = sql<number | null>`${standings.score} / 10::float8`;
 
 export interface Entry extends Entrant {
   strength: Strength | null;
+  validUntil: Date | null;
 }
 
 export function entryOf(
@@ -23,17 +24,23 @@ export function entryOf(
   now: Date,
 ): Entry {
   const { id, sexCategory, country, records } = lifter;
-  return { id, sexCategory, country, strength: strengthAt(sexCategory, records, now) };
+  return {
+    id,
+    sexCategory,
+    country,
+    strength: strengthAt(sexCategory, records, now),
+    validUntil: nextLapse(records, now),
+  };
 }
 
 /** A row of `standings`, under its columns' own names. */
-export function standingsRow(entry: Entry): Record<string, string | number | Date | null> {
-  const { id, sexCategory, country, strength } = entry;
+function standingsRow(entry: Entry): Record<string, string | number | Date | null> {
+  const { id, sexCategory, country, strength, validUntil } = entry;
   return {
     user_id: id,
     sex_category: sexCategory,
     country,
-    valid_until: strength?.validUntil ?? null,
+    valid_until: validUntil,
     ...Object.fromEntries(
       MEASURES.flatMap((measure) => [
         [measure, strength && boardValueOf(measure, strength)],
@@ -61,17 +68,18 @@ export async function updateStandings(tx: Db, entries: Entry[]): Promise<void> {
   await updateFromJson(tx, { rows: JSON.stringify(entries.map(standingsRow)) });
 }
 
-const earliestLapse = statement<{ now: Date }, { outdated: boolean | null }>(
-  'any-outdated-standing',
-  (value) => sql`select min(valid_until) <= ${value('now')} as outdated from standings`,
+const earliestLapse = statement<object, { at: string | null }>(
+  'earliest-lapse',
+  () => sql`select min(valid_until) as at from standings`,
 );
 
-/** Whether anyone has had a lapse since their standing was written. */
-export async function anyOutdated(db: Db, now: Date): Promise<boolean> {
-  return (await earliestLapse(db, { now }))[0]?.outdated ?? false;
+/** In epoch milliseconds: the first lapse that no standing reflects yet, past or future. */
+export async function selectEarliestLapse(db: Db): Promise<number> {
+  const [earliest] = await earliestLapse(db, {});
+  return earliest?.at ? new Date(earliest.at).getTime() : Infinity;
 }
 
-/** A batch of those lifters, longest ago first. */
+/** A batch of the lifters who have had a lapse since their standing was written. */
 export async function selectOutdated(db: Db, now: Date): Promise<string[]> {
   const rows = await db
     .select({ userId: standings.userId })

@@ -16,8 +16,8 @@ import {
   type StoredRecord,
 } from './records.queries';
 import {
-  anyOutdated,
   entryOf,
+  selectEarliestLapse,
   selectOutdated,
   updateDivision,
   updateStandings,
@@ -30,6 +30,9 @@ export interface Approval extends Pass {
   recordedAt: Date;
 }
 
+/** Bounds how long past approvals loaded by another process can go unnoticed. */
+const LONGEST_QUIET_MS = 1000;
+
 interface Holder extends Entrant {
   records: StoredRecord[];
 }
@@ -41,6 +44,8 @@ interface Holder extends Entrant {
 @Injectable()
 export class StandingsService {
   private settling?: Promise<void>;
+  /** Epoch milliseconds before which nothing lapses. */
+  private quietUntil = 0;
 
   constructor(
     private readonly db: Db,
@@ -106,6 +111,7 @@ export class StandingsService {
       );
       await updateStandings(tx, await this.entriesOf(tx, lifters, this.clock.now()));
     }
+    this.quietUntil = 0;
   }
 
   /**
@@ -114,7 +120,7 @@ export class StandingsService {
    */
   async settleLapses(): Promise<Date> {
     const now = this.clock.now();
-    while (await anyOutdated(this.db, now)) {
+    while (await this.anyOutdated(this.db, now)) {
       // Readers who find the same lapses share the work instead of queueing on its locks.
       this.settling ??= this.settleBatch(now).finally(() => (this.settling = undefined));
       await this.settling;
@@ -132,6 +138,17 @@ export class StandingsService {
   /** Lapsed ones too, in no order. */
   recordsOf(userId: string): Promise<StoredRecord[]> {
     return selectRecords(this.db, userId);
+  }
+
+  /**
+   * The earliest lapse can be remembered, even with other servers at work: every record counts
+   * towards it, and an approval adds only one that is 90 days away.
+   */
+  private async anyOutdated(db: Db, now: Date): Promise<boolean> {
+    if (now.getTime() < this.quietUntil) return false;
+    const earliest = await selectEarliestLapse(db);
+    this.quietUntil = Math.min(earliest, now.getTime() + LONGEST_QUIET_MS);
+    return earliest <= now.getTime();
   }
 
   private settleBatch(now: Date): Promise<void> {
@@ -154,7 +171,7 @@ export class StandingsService {
 
     // Others' lapses go into the same statement, so that the ranks reported leave them out.
     // Waiting for a second lifter's lock could deadlock; whoever holds it is settling it anyway.
-    const outdated = (await anyOutdated(tx, now)) ? await selectOutdated(tx, now) : [];
+    const outdated = (await this.anyOutdated(tx, now)) ? await selectOutdated(tx, now) : [];
     const others = await lockLifters(
       tx,
       outdated.filter((id) => id !== userId),

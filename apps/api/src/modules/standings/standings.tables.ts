@@ -37,7 +37,7 @@ export const verifiedRecords = pgTable(
 
 /**
  * One row a lifter from the first approval on: their entry on eight boards, each an index.
- * The values are whole numbers (see board.ts), and all null while the lifter is unranked.
+ * The values are whole numbers (see board.ts), and null while the lifter is unranked.
  */
 export const standings = pgTable(
   'standings',
@@ -54,6 +54,7 @@ export const standings = pgTable(
     squatSince: instant(),
     benchSince: instant(),
     deadliftSince: instant(),
+    /** The lifter's next lapse, ranked or not. */
     validUntil: instant(),
   },
   (table) => {

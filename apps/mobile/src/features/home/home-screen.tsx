@@ -4,7 +4,7 @@ import { CATEGORY_LABELS } from '@vpr/shared/rankings';
 import { performanceOf } from '@vpr/shared/scoring';
 import { LIFTS, SUBMISSION_KINDS } from '@vpr/shared/submissions';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { lazy, Suspense, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { queryClient } from '@/api';
 import { Button, IconButton, Row, Screen, SectionHeader } from '@/components/ui';
@@ -15,6 +15,11 @@ import { RecordCard } from './record-card';
 import { ScoreCard } from './score-card';
 import { UnrankedCard } from './unranked-card';
 import { useCurrentMe } from './use-current-me';
+
+// The chart's drawing library stays out of the first screen's bundle.
+const ScoreHistory = lazy(async () => ({
+  default: (await import('./score-history')).ScoreHistory,
+}));
 
 const CHECKLIST = ['bodyweight', ...LIFTS] as const;
 
@@ -64,6 +69,11 @@ export function HomeScreen(): ReactNode {
           ))}
         </View>
       </View>
+      {desk && standing && (
+        <Suspense>
+          <ScoreHistory key={standing.score} now={now} />
+        </Suspense>
+      )}
     </Screen>
   );
 }
@@ -125,7 +135,7 @@ function Actions({ weighInIsNext, fill }: { weighInIsNext: boolean; fill: boolea
 const styles = StyleSheet.create({
   summary: { gap: space.sm },
   beside: { flexDirection: 'row' },
-  section: { marginTop: -space.sm },
+  section: { gap: space.lg },
   records: { gap: space.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   cell: { flexGrow: 1, flexBasis: '40%' },

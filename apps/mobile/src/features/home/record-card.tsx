@@ -124,7 +124,7 @@ function Verified({ title, record, unit, now }: VerifiedProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.sm, paddingVertical: space.md },
+  card: { justifyContent: 'center', gap: space.sm, paddingVertical: space.md },
   tight: { gap: 0, paddingVertical: 2 },
   waiting: { alignSelf: 'flex-start' },
 });

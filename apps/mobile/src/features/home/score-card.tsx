@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TierBadge, useTierColor } from '@/components/tier-badge';
 import { Card, Figure, Row, Text } from '@/components/ui';
-import { radius, space } from '@/theme';
+import { space } from '@/theme';
 import { NextTier } from './next-tier';
 
 interface ScoreCardProps {
@@ -29,8 +29,8 @@ export function ScoreCard({ standing, performance, unit }: ScoreCardProps): Reac
             {formatWeight(totalKg, unit)} total at {formatWeight(bodyweightKg, unit)}
           </Text>
         </View>
-        <View style={[styles.tier, { backgroundColor: `${color}14` }]}>
-          <TierBadge tier={standing.tier} size={52} />
+        <View style={styles.tier}>
+          <TierBadge tier={standing.tier} size={64} />
           <Text aria-hidden variant="subheading" style={{ color }}>
             {tierInfo(standing.tier).name}
           </Text>
@@ -45,10 +45,8 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, justifyContent: 'space-between', gap: space.lg },
   words: { flexShrink: 1 },
   tier: {
-    minWidth: 100,
+    minWidth: 88,
     alignItems: 'center',
     gap: space.xs,
-    padding: space.md,
-    borderRadius: radius.card,
   },
 });

@@ -6,7 +6,6 @@ import { formatScore, performanceOf } from '@vpr/shared/scoring';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { api } from '@/api';
 import {
   Card,
   Column,
@@ -20,15 +19,13 @@ import {
 import { useCurrentMe } from '@/features/home/use-current-me';
 import { space, useBreakpoints } from '@/theme';
 import { NextRankCard } from './next-rank-card';
+import { progressQuery } from './progress-query';
 import { RecordHistory } from './record-history';
 import { ScoreChart } from './score-chart';
 import { TierLadder } from './tier-ladder';
 
 export function ProgressScreen(): ReactNode {
-  const progress = useQuery({
-    queryKey: ['rankings', 'progress'],
-    queryFn: ({ signal }) => api.get<Progress>('/rankings/progress', { signal }),
-  });
+  const progress = useQuery(progressQuery);
   return (
     <Screen title="Progress" back="/" width="dashboard" onRefresh={progress.refetch}>
       <Loaded query={progress}>{(data) => <Sections {...data} />}</Loaded>
@@ -72,7 +69,7 @@ function Sections({ places, scores, records }: Progress): ReactNode {
             action={{ label: 'Get ranked', onPress: () => router.navigate('/') }}
           />
         )}
-        <View>
+        <View style={styles.tiers}>
           <SectionHeader title="Tiers" />
           <TierLadder
             current={me.standing?.tier}
@@ -86,7 +83,7 @@ function Sections({ places, scores, records }: Progress): ReactNode {
         </Text>
       </Column>
       {records.length > 0 && (
-        <View style={desk && styles.half}>
+        <View style={[styles.sections, desk && styles.half]}>
           <SectionHeader title="Verified records" />
           <RecordHistory records={records} unit={unit} now={now} />
         </View>
@@ -98,6 +95,7 @@ function Sections({ places, scores, records }: Progress): ReactNode {
 const styles = StyleSheet.create({
   sections: { gap: space.lg },
   beside: { flexDirection: 'row', alignItems: 'flex-start' },
+  tiers: { gap: space.lg, marginTop: space.sm },
   half: { width: 400 },
   places: { flexDirection: 'row', gap: space.sm },
 });

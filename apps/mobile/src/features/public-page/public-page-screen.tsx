@@ -3,7 +3,7 @@ import { countCharacters } from '@vpr/shared/core';
 import { BIO_MAX_LENGTH, pageSettingsSchema, type PageSettings } from '@vpr/shared/pages';
 import type { ReactNode } from 'react';
 import { Controller, useForm, useFormState, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   Button,
   Card,
@@ -101,10 +101,8 @@ export function PublicPageScreen(): ReactNode {
                 />
               )}
             />
-            <View>
-              <SectionHeader title="Preview" />
-              <PagePreview bio={bio} />
-            </View>
+            <SectionHeader title="Preview" />
+            <PagePreview bio={bio} />
             <Text variant="small" color="faint">
               The page shows no video, email or bodyweight, though a bodyweight can be worked out
               from a score and a total.

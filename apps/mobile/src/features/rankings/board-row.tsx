@@ -45,15 +45,10 @@ export function BoardRow({
     `score ${formatScore(score)}`,
     place,
   ];
-  const frame = {
-    testID,
-    accessible: true,
-    'aria-label': spoken.filter(Boolean).join(', '),
-    style: [styles.row, isOwn && styles.own],
-  };
+  const label = spoken.filter(Boolean).join(', ');
 
   const content = (
-    <>
+    <View aria-hidden={hasPage} style={styles.row}>
       <Text
         variant="strong"
         tabular
@@ -78,15 +73,24 @@ export function BoardRow({
       ) : (
         <Figure variant="subheading" value={fromKg(kg, unit)} unit={unit} />
       )}
-    </>
+    </View>
   );
 
-  return hasPage ? (
-    <Touchable {...frame} role="link" feedback="highlight" onPress={() => openPage(handle)}>
-      {content}
-    </Touchable>
-  ) : (
-    <View {...frame} role="group">
+  return (
+    <View
+      testID={testID}
+      style={[styles.frame, isOwn && styles.own]}
+      {...(!hasPage && { accessible: true, role: 'group', 'aria-label': label })}
+    >
+      {hasPage && (
+        <Touchable
+          role="link"
+          aria-label={label}
+          feedback="highlight"
+          onPress={() => openPage(handle)}
+          style={styles.link}
+        />
+      )}
       {content}
     </View>
   );
@@ -100,8 +104,10 @@ const useStyles = makeStyles((colors) => ({
     minHeight: 56,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
-    borderRadius: radius.control,
+    pointerEvents: 'none',
   },
+  frame: { borderRadius: radius.control },
+  link: { position: 'absolute', inset: 0, borderRadius: radius.control },
   own: { backgroundColor: colors.accentWash },
   words: { flex: 1 },
 }));
