@@ -156,6 +156,7 @@ test.describe('on a German phone', () => {
 
   test('a workout outlives a change of unit and a forced sign-out', async ({ page, lifter }) => {
     await openAs(page, lifter, '/workout');
+    await expect(page.getByText('Your finished workouts will be listed here.')).toBeVisible();
     await screenshots(page, 'workout-tab-empty');
     await startWorkout(page, 'Deadlift');
     await logSet(setRow(page, 'Deadlift', 1), '62.5', '5');

@@ -5,6 +5,9 @@ import migrations from '../../migrations/bundle.json';
 export type Sql = SqliteRemoteDatabase;
 export type Job<T> = (sql: Sql) => Promise<T>;
 
+/** A bulk write touches pages all over the indexes, and the default 2 MB cache spills them to disk. */
+const TUNING = 'pragma cache_size = -32000; pragma temp_store = memory;';
+
 /** Runs jobs one at a time, in the order asked, since they share one connection. */
 export class Database {
   private readonly sql: Sql;
@@ -19,6 +22,7 @@ export class Database {
   }
 
   static async open(connection: Connection): Promise<Database> {
+    await connection.runScript(TUNING);
     const [row] = await connection.query('pragma user_version', []);
     const applied = Number(row?.[0]);
     const pending = migrations.slice(applied);

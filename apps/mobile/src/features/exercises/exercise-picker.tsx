@@ -1,5 +1,5 @@
 import { CATALOGUE, searchExercises } from '@vpr/shared/exercises';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, EmptyState, ListSheet, Row, SearchField } from '@/components/ui';
 import { plural } from '@/features/workout/format';
@@ -7,6 +7,8 @@ import { useLedger } from '@/features/workout/log-context';
 import { haptics } from '@/platform/haptics';
 import { ExerciseRow } from './exercise-row';
 import { NewExerciseSheet } from './new-exercise-sheet';
+
+const FIRST_SCREENFUL = 12;
 
 interface ExercisePickerProps {
   uses: ReadonlyMap<string, number> | undefined;
@@ -27,6 +29,10 @@ export function ExercisePicker({
   const [creating, setCreating] = useState(false);
   const all = [...CATALOGUE, ...own];
   const found = searchExercises(all, query, uses);
+  // A key waits only for the rows in sight. They are keyed by place, so they are refilled and not
+  // rebuilt, and the rows below them follow a moment later.
+  const settled = useDeferredValue(found);
+  const rows = [...found.slice(0, FIRST_SCREENFUL), ...settled.slice(FIRST_SCREENFUL, found.length)];
 
   const toggle = (id: string): void => {
     haptics.select();
@@ -52,9 +58,9 @@ export function ExercisePicker({
       open
       title="Add exercise"
       onClose={onClose}
-      items={found}
-      keyOf={(exercise) => exercise.id}
-      renderItem={(exercise) => (
+      items={rows.map((exercise, place) => ({ exercise, place }))}
+      keyOf={({ place }) => String(place)}
+      renderItem={({ exercise }) => (
         <ExerciseRow
           exercise={exercise}
           added={alreadyIn.includes(exercise.id)}

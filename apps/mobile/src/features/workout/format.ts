@@ -35,7 +35,8 @@ export function spokenDuration(seconds: number): string {
 /** "48 min", or "1 h 12 min". */
 export function formatDuration(seconds: number): string {
   const minutes = Math.max(1, Math.round(seconds / 60));
-  return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
+  if (minutes < 60) return `${minutes} min`;
+  return `${Math.floor(minutes / 60)} h${minutes % 60 === 0 ? "" : ` ${minutes % 60} min`}`;
 }
 
 export function formatDay(date: LocalDate, pattern = 'EEE d MMM yyyy'): string {

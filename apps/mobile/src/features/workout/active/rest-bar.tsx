@@ -13,7 +13,7 @@ const NEARLY_OVER_SECONDS = 10;
 
 export function RestBar(): ReactNode {
   const rest = useStore(useLog().active.store, (state) => state.rest);
-  return rest && <Countdown key={rest.afterSetId} rest={rest} />;
+  return rest && <Countdown rest={rest} />;
 }
 
 function Countdown({ rest }: { rest: Rest }): ReactNode {

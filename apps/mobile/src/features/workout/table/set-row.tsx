@@ -77,10 +77,11 @@ export function SetRow(props: SetRowProps): ReactNode {
               </Text>
             </View>
           )}
-          {previous && !done && (
+          {previous && (
             <Touchable
               aria-label={`Copy last time’s ${formatSet(previous, unit)} to ${name}`}
               feedback="none"
+              disabled={done}
               onPress={() => fields.fillFrom(previous)}
               style={styles.cover}
             />
@@ -112,6 +113,7 @@ export function SetRow(props: SetRowProps): ReactNode {
           role="checkbox"
           aria-checked={done}
           aria-label={`${name} done`}
+          feedback="fade"
           onPress={toggle}
           style={[columns.tick, styles.tick, done && styles.ticked]}
         >
