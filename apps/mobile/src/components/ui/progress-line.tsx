@@ -23,6 +23,8 @@ export function ProgressLine({
   const styles = useStyles();
   const colors = usePalette();
   const percent = Math.min(100, Math.max(0, value * 100 || 0));
+  // Sliding needs no layout, which a changing width would on every frame.
+  const slide = { translateX: `${percent - 100}%` } as const;
   return (
     <View
       accessible
@@ -33,7 +35,7 @@ export function ProgressLine({
       aria-valuenow={Math.round(percent)}
       style={[styles.track, { height: thickness }, style]}
     >
-      <GlidingView style={[styles.fill, { width: `${percent}%`, backgroundColor: colors[tone] }]} />
+      <GlidingView style={[styles.fill, { transform: [slide], backgroundColor: colors[tone] }]} />
     </View>
   );
 }

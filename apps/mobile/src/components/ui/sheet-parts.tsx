@@ -18,7 +18,7 @@ export interface SheetProps extends SheetFrameProps {
 
 export interface ListSheetProps<Item> extends SheetFrameProps {
   items: readonly Item[];
-  keyOf: (item: Item) => string;
+  keyOf: (item: Item, index: number) => string;
   renderItem: (item: Item) => ReactElement;
   /** Stays in place above the list: a search field, filters. */
   header?: ReactNode;

@@ -4,6 +4,9 @@ import { radius, space, useBreakpoints } from '@/theme';
 import { Overlay } from './overlay';
 import { sheetStyles, SheetTitle, type ListSheetProps, type SheetProps } from './sheet-parts';
 
+/** A prop that FlatList has and its TypeScript types lack. */
+const SKIPS_UNCHANGED_ROWS: object = { strictMode: true };
+
 export function Sheet({ children, ...frame }: SheetProps): ReactNode {
   return (
     <Panel {...frame}>
@@ -30,6 +33,7 @@ export function ListSheet<Item>({
         ListEmptyComponent={empty}
         initialNumToRender={14}
         windowSize={3}
+        {...SKIPS_UNCHANGED_ROWS}
       />
     </Panel>
   );

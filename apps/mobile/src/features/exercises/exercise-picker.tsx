@@ -1,5 +1,5 @@
 import { CATALOGUE, searchExercises } from '@vpr/shared/exercises';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, EmptyState, ListSheet, Row, SearchField } from '@/components/ui';
 import { plural } from '@/features/workout/format';
@@ -8,7 +8,8 @@ import { haptics } from '@/platform/haptics';
 import { ExerciseRow } from './exercise-row';
 import { NewExerciseSheet } from './new-exercise-sheet';
 
-const FIRST_SCREENFUL = 12;
+const FIRST_SCREENFUL = 11;
+const SETTLE_MS = 200;
 
 interface ExercisePickerProps {
   uses: ReadonlyMap<string, number> | undefined;
@@ -31,8 +32,15 @@ export function ExercisePicker({
   const found = searchExercises(all, query, uses);
   // A key waits only for the rows in sight. They are keyed by place, so they are refilled and not
   // rebuilt, and the rows below them follow a moment later.
-  const settled = useDeferredValue(found);
-  const rows = [...found.slice(0, FIRST_SCREENFUL), ...settled.slice(FIRST_SCREENFUL, found.length)];
+  const [settled, setSettled] = useState(found);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(found), SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [found]);
+  const rows = [
+    ...found.slice(0, FIRST_SCREENFUL),
+    ...settled.slice(FIRST_SCREENFUL, found.length),
+  ];
 
   const toggle = (id: string): void => {
     haptics.select();
@@ -58,9 +66,9 @@ export function ExercisePicker({
       open
       title="Add exercise"
       onClose={onClose}
-      items={rows.map((exercise, place) => ({ exercise, place }))}
-      keyOf={({ place }) => String(place)}
-      renderItem={({ exercise }) => (
+      items={rows}
+      keyOf={(_, place) => String(place)}
+      renderItem={(exercise) => (
         <ExerciseRow
           exercise={exercise}
           added={alreadyIn.includes(exercise.id)}
