@@ -228,14 +228,18 @@ CREATE INDEX "judging_events_verdicts" ON "judging_events" USING btree ("at") WH
 CREATE INDEX "media_files_owner_id_index" ON "media_files" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "media_files_discarded" ON "media_files" USING btree ("key") WHERE "media_files"."owner_id" is null;--> statement-breakpoint
 CREATE INDEX "standings_valid_until" ON "standings" USING btree ("valid_until");--> statement-breakpoint
-CREATE INDEX "standings_world_score" ON "standings" USING btree ("sex_category","score" DESC NULLS FIRST,"score_since","user_id") WHERE "standings"."score" is not null;--> statement-breakpoint
 CREATE INDEX "standings_country_score" ON "standings" USING btree ("country","sex_category","score" DESC NULLS FIRST,"score_since","user_id") WHERE "standings"."score" is not null;--> statement-breakpoint
-CREATE INDEX "standings_world_squat" ON "standings" USING btree ("sex_category","squat" DESC NULLS FIRST,"squat_since","user_id") WHERE "standings"."squat" is not null;--> statement-breakpoint
 CREATE INDEX "standings_country_squat" ON "standings" USING btree ("country","sex_category","squat" DESC NULLS FIRST,"squat_since","user_id") WHERE "standings"."squat" is not null;--> statement-breakpoint
-CREATE INDEX "standings_world_bench" ON "standings" USING btree ("sex_category","bench" DESC NULLS FIRST,"bench_since","user_id") WHERE "standings"."bench" is not null;--> statement-breakpoint
 CREATE INDEX "standings_country_bench" ON "standings" USING btree ("country","sex_category","bench" DESC NULLS FIRST,"bench_since","user_id") WHERE "standings"."bench" is not null;--> statement-breakpoint
-CREATE INDEX "standings_world_deadlift" ON "standings" USING btree ("sex_category","deadlift" DESC NULLS FIRST,"deadlift_since","user_id") WHERE "standings"."deadlift" is not null;--> statement-breakpoint
 CREATE INDEX "standings_country_deadlift" ON "standings" USING btree ("country","sex_category","deadlift" DESC NULLS FIRST,"deadlift_since","user_id") WHERE "standings"."deadlift" is not null;--> statement-breakpoint
+CREATE INDEX "standings_world_male_score" ON "standings" USING btree ("score" DESC NULLS FIRST,"score_since","user_id") WHERE sex_category = 'male' and score is not null;--> statement-breakpoint
+CREATE INDEX "standings_world_male_squat" ON "standings" USING btree ("squat" DESC NULLS FIRST,"squat_since","user_id") WHERE sex_category = 'male' and squat is not null;--> statement-breakpoint
+CREATE INDEX "standings_world_male_bench" ON "standings" USING btree ("bench" DESC NULLS FIRST,"bench_since","user_id") WHERE sex_category = 'male' and bench is not null;--> statement-breakpoint
+CREATE INDEX "standings_world_male_deadlift" ON "standings" USING btree ("deadlift" DESC NULLS FIRST,"deadlift_since","user_id") WHERE sex_category = 'male' and deadlift is not null;--> statement-breakpoint
+CREATE INDEX "standings_world_female_score" ON "standings" USING btree ("score" DESC NULLS FIRST,"score_since","user_id") WHERE sex_category = 'female' and score is not null;--> statement-breakpoint
+CREATE INDEX "standings_world_female_squat" ON "standings" USING btree ("squat" DESC NULLS FIRST,"squat_since","user_id") WHERE sex_category = 'female' and squat is not null;--> statement-breakpoint
+CREATE INDEX "standings_world_female_bench" ON "standings" USING btree ("bench" DESC NULLS FIRST,"bench_since","user_id") WHERE sex_category = 'female' and bench is not null;--> statement-breakpoint
+CREATE INDEX "standings_world_female_deadlift" ON "standings" USING btree ("deadlift" DESC NULLS FIRST,"deadlift_since","user_id") WHERE sex_category = 'female' and deadlift is not null;--> statement-breakpoint
 CREATE INDEX "submissions_by_lifter" ON "submissions" USING btree ("user_id","submitted_at","id");--> statement-breakpoint
 CREATE INDEX "submissions_by_judge" ON "submissions" USING btree ("judge_id","decided_at") WHERE "submissions"."judge_id" is not null;--> statement-breakpoint
 CREATE INDEX "submissions_queue" ON "submissions" USING btree ("priority","submitted_at","id") WHERE state in ('pending', 'in_review');--> statement-breakpoint

@@ -1,4 +1,4 @@
-import { BOARD_PAGE_SIZE, type Measure } from '@vpr/shared/rankings';
+import { BOARD_PAGE_SIZE } from '@vpr/shared/rankings';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../core/database/db';
 import { statement, type Statement, type Value } from '../../core/database/statement';
@@ -31,18 +31,18 @@ function boardStatement<Values extends object, Row>(
 ): Statement<Values & Board, Row> {
   const written = new Map<string, Statement<Values & Board, Row>>();
 
-  const writeFor = (key: string, measure: Measure, isWorld: boolean) =>
+  const writeFor = (key: string, { sexCategory, measure, scope }: Board) =>
     statement<Values & Board, Row>(key, (value) => {
       const sorted = sql.raw(`s.${measure}`);
-      const inCountry = isWorld ? sql`` : sql`and s.country = ${value('scope')}`;
-      const onBoard = sql`s.sex_category = ${value('sexCategory')} ${inCountry}`;
+      const inCountry = scope === WORLD ? sql`` : sql`and s.country = ${value('scope')}`;
+      const onBoard = sql`s.sex_category = ${sql`${sexCategory}`.inlineParams()} ${inCountry}`;
       return write({ sorted, since: sql.raw(`s.${measure}_since`), onBoard }, value);
     });
 
   return (db, values) => {
-    const isWorld = values.scope === WORLD;
-    const key = `${name}-${isWorld ? 'world' : 'country'}-${values.measure}`;
-    if (!written.has(key)) written.set(key, writeFor(key, values.measure, isWorld));
+    const { scope, sexCategory, measure } = values;
+    const key = [name, scope === WORLD ? 'world' : 'country', sexCategory, measure].join('-');
+    if (!written.has(key)) written.set(key, writeFor(key, values));
     return written.get(key)!(db, values);
   };
 }

@@ -1,4 +1,4 @@
-import type { SexCategory } from '@vpr/shared/accounts';
+import { SEX_CATEGORIES, type SexCategory } from '@vpr/shared/accounts';
 import { MEASURES, type Measure } from '@vpr/shared/rankings';
 import type { SubmissionKind } from '@vpr/shared/submissions';
 import { sql } from 'drizzle-orm';
@@ -62,17 +62,19 @@ export const standings = pgTable(
       [table[measure].desc().nullsFirst(), table[`${measure}Since`], table.userId] as const;
     return [
       index('standings_valid_until').on(table.validUntil),
-      ...MEASURES.flatMap((measure) => {
-        const ranked = sql`${table[measure]} is not null`;
-        return [
-          index(`standings_world_${measure}`)
-            .on(table.sexCategory, ...listing(measure))
-            .where(ranked),
-          index(`standings_country_${measure}`)
-            .on(table.country, table.sexCategory, ...listing(measure))
-            .where(ranked),
-        ];
-      }),
+      ...MEASURES.map((measure) =>
+        index(`standings_country_${measure}`)
+          .on(table.country, table.sexCategory, ...listing(measure))
+          .where(sql`${table[measure]} is not null`),
+      ),
+      // The longest ties are on the world boards, and an index with no text is walked much faster.
+      ...SEX_CATEGORIES.flatMap((sex) =>
+        MEASURES.map((measure) =>
+          index(`standings_world_${sex}_${measure}`)
+            .on(...listing(measure))
+            .where(sql.raw(`sex_category = '${sex}' and ${measure} is not null`)),
+        ),
+      ),
     ];
   },
 );
