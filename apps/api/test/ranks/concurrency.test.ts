@@ -47,6 +47,8 @@ it('neither deadlocks nor drifts with 8 approvers, lapses, moves and deletions a
       }
       server.clock.advanceDays(0.25);
       done++;
+      // PGlite answers without leaving the event loop's turn, which would starve the readers.
+      await setTimeout();
     }
   }
 
@@ -57,7 +59,7 @@ it('neither deadlocks nor drifts with 8 approvers, lapses, moves and deletions a
   /** A reader on another server, which shares no lapse in progress with this one. */
   async function reader(deletes) {
     const elsewhere = new StandingsService(server.db, server.clock, new Sweeps());
-    while (running) {
+    while (running || doomed.length > 0) {
       await setTimeout(1);
       await elsewhere.settleLapses();
       const isDue = deletes && done / (8 * APPROVALS_EACH) > 1 - doomed.length / (LIFTERS / 4);
@@ -84,7 +86,7 @@ it('neither deadlocks nor drifts with 8 approvers, lapses, moves and deletions a
     .select()
     .from(lifters)
     .innerJoin(standingsTable, eq(standingsTable.userId, lifters.id));
-  expect(left.length).toBeLessThan(LIFTERS - 4);
+  expect(left).toHaveLength(LIFTERS * 0.75);
   expect(left.filter((row) => row.standings.score).length).toBeGreaterThan(0);
   for (const { lifters: lifter, standings: kept } of left) {
     const { strength } = entryOf({ ...lifter, records: await standings.recordsOf(lifter.id) }, now);
