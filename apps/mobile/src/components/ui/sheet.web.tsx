@@ -32,7 +32,7 @@ export function ListSheet<Item>({
         renderItem={({ item }) => renderItem(item)}
         ListEmptyComponent={empty}
         initialNumToRender={14}
-        windowSize={3}
+        windowSize={2}
         {...SKIPS_UNCHANGED_ROWS}
       />
     </Panel>

@@ -1,5 +1,5 @@
 import { CATALOGUE, searchExercises } from '@vpr/shared/exercises';
-import { useEffect, useState, type ReactNode } from 'react';
+import { startTransition, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, EmptyState, ListSheet, Row, SearchField } from '@/components/ui';
 import { plural } from '@/features/workout/format';
@@ -34,7 +34,7 @@ export function ExercisePicker({
   // rebuilt, and the rows below them follow a moment later.
   const [settled, setSettled] = useState(found);
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(found), SETTLE_MS);
+    const timer = setTimeout(() => startTransition(() => setSettled(found)), SETTLE_MS);
     return () => clearTimeout(timer);
   }, [found]);
   const rows = [
