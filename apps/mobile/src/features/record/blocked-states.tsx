@@ -34,14 +34,10 @@ export function OutOfTries({ kind }: { kind: SubmissionKind }): ReactNode {
         <Card>
           <Column gap="lg">
             <Text heading={2} variant="heading">
-              Lift again today with Pro
+              What Pro offers
             </Text>
             <RuleList rules={PRO_OFFERS} />
-            <Button
-              label="Get Pro"
-              size="large"
-              onPress={() => router.push('/pro?feature=tries')}
-            />
+            <Text color="muted">Pro is not on sale yet.</Text>
           </Column>
         </Card>
       )}
