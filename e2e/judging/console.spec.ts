@@ -44,7 +44,7 @@ testWithOwnServer('ten items are judged by keyboard alone', async ({ page, serve
   await press(page, 'Escape', 'Enter');
 
   await expectOpen(page, items[2].title);
-  await press(page, 's');
+  await press(page, 'a', 's');
   await expectOpen(page, items[3].title);
   await press(page, 'v', 'Enter');
 
@@ -55,6 +55,7 @@ testWithOwnServer('ten items are judged by keyboard alone', async ({ page, serve
   await expect(page.getByText('All caught up')).toBeVisible();
   await press(page, 'Enter');
   await expectOpen(page, items[2].title);
+  await expect(page.getByRole('radio', { name: /Approve/ })).not.toBeChecked();
   await press(page, 'a', 'Enter');
 
   await expectState(items[2], 'approved');

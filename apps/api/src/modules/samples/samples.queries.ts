@@ -18,17 +18,15 @@ export async function insertSampleLifters(
 ): Promise<void> {
   for (let start = 0; start < all.length; start += BATCH) {
     const batch = all.slice(start, start + BATCH);
-    await tx
-      .insert(users)
-      .values(
-        batch.map(({ id, handle }) => ({
-          id,
-          name: '',
-          email: emailOf(handle),
-          createdAt,
-          updatedAt: createdAt,
-        })),
-      );
+    await tx.insert(users).values(
+      batch.map(({ id, handle }) => ({
+        id,
+        name: '',
+        email: emailOf(handle),
+        createdAt,
+        updatedAt: createdAt,
+      })),
+    );
     await tx
       .insert(lifters)
       .values(batch.map(({ records, ...lifter }) => ({ ...lifter, isSample: true, createdAt })));

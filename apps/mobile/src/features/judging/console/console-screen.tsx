@@ -13,6 +13,7 @@ import { markSkipped, usePreferences } from '../preferences';
 import { useCase } from '../queries';
 import { QueueList } from '../queue/queue-list';
 import { useQueue } from '../queue/use-queue';
+import { editDraft } from '../verdict/drafts';
 import { FailedVerdicts } from '../verdict/failed-verdicts';
 import { UndoBar } from '../verdict/undo-bar';
 import { VerdictFooter, VerdictPanel } from '../verdict/verdict-panel';
@@ -64,6 +65,8 @@ function Console({ firstId }: { firstId: string }): ReactNode {
 
   function skip(): void {
     if (!isOpen) return;
+    // Or one stray Enter would give that verdict when the item returns.
+    editDraft(sitting.id, { choice: null });
     markSkipped(sitting.id);
     sitting.advance();
   }

@@ -48,8 +48,8 @@ export function Evidence({ item, onLook }: EvidenceProps): ReactNode {
           }
         />
       ))}
-      <LifterHistory item={item} onCompare={onLook} />
       <Checklist kind={item.kind} />
+      <LifterHistory item={item} onCompare={onLook} />
       <Capture item={item} />
     </Column>
   );

@@ -23,8 +23,8 @@ import { Transport } from './transport';
 import { usePlayback } from './use-playback';
 
 export interface PlayerHandle {
-  /** Whether the judge has been unable to watch. */
-  failed: boolean;
+  /** False while the video is loading or will not play. */
+  isWatchable: boolean;
   showMoment: (seconds: number) => void;
   holdFrame: () => { number: number; atSeconds: number };
 }
@@ -49,8 +49,9 @@ export function ReviewPlayer({ id, video, standby, beside, ref }: ReviewPlayerPr
   const [level, setLevel] = useState<number | null>(null);
   const view = { lens, onLens: setLens, level, onLevel: setLevel };
 
+  const ready = signed.status === 'ready';
   useImperativeHandle(ref, () => ({
-    failed: signed.status === 'unplayable' || signed.status === 'unreachable',
+    isWatchable: ready,
     showMoment: (seconds) => playback.show(frameAt(times, seconds)),
     holdFrame() {
       const number = playback.hold();
@@ -58,7 +59,6 @@ export function ReviewPlayer({ id, video, standby, beside, ref }: ReviewPlayerPr
     },
   }));
 
-  const ready = signed.status === 'ready';
   const followTurn = useEffectEvent(() => {
     if (!standby) playback.playIfUntouched();
     else if (playback.playing) playback.show(0);

@@ -24,7 +24,7 @@ export interface VerdictContext {
   onGiven: () => void;
 }
 
-const UNSEEN = 'A video that will not play cannot be approved. Try it again, skip it or void it.';
+const UNSEEN = 'A video cannot be approved until it plays. If it will not, skip it or void it.';
 
 /** A verdict takes two steps, by touch or by key: choose it, then give it. */
 export function useVerdict({ item, canGive, player, onGiven }: VerdictContext): VerdictControls {
@@ -45,7 +45,7 @@ export function useVerdict({ item, canGive, player, onGiven }: VerdictContext): 
     if (!canGive) return;
     const draft = draftOf(id);
     const outcome =
-      draft.choice === 'approve' && (player.current?.failed ?? true)
+      draft.choice === 'approve' && !player.current?.isWatchable
         ? { fault: { field: 'choice' as const, message: UNSEEN } }
         : toDecision(kind, draft);
     if ('fault' in outcome) {

@@ -3,7 +3,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Card, ErrorState, IconButton, LoadingState, Row, Text } from '@/components/ui';
+import { Button, Card, ErrorState, IconButton, LoadingState, Row, Text } from '@/components/ui';
 import { useMe } from '@/features/account/me';
 import { claimTitle } from '@/features/submissions/wording';
 import { cameraPermissions, Viewfinder, type Camcorder } from '@/platform/camera';
@@ -61,6 +61,7 @@ export function Recorder({ claim, onKept, onClose }: RecorderProps): ReactNode {
               message="Storage may be full. Free some space, then come back to this screen."
               onRetry={phase.retry}
             />
+            <Button label="Discard take" variant="secondary" onPress={phase.discard} />
           </Card>
         );
       case 'ready':

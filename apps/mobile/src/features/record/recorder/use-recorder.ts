@@ -22,7 +22,7 @@ export type RecorderPhase =
   | { name: 'counting'; endsAt: number }
   | { name: 'recording'; startedAt: number }
   | { name: 'storing' }
-  | { name: 'not-stored'; retry: () => void };
+  | { name: 'not-stored'; retry: () => void; discard: () => void };
 
 export interface KeptTake {
   id: string;
@@ -50,11 +50,20 @@ export function useRecorder(
   /** Held until the next take begins, so that a slip of the thumb can be undone. */
   const discarded = useRef<Footage>(null);
 
+  function setAside(footage: Footage, undo: (() => void) | undefined): void {
+    discarded.current = footage;
+    setPhase({ name: 'ready', lastTake: 'discarded', undo });
+  }
+
   async function keep(unstored: Unstored): Promise<void> {
     discarded.current = null;
     setPhase({ name: 'storing' });
     const take = await storeTake(userId, unstored.claim, unstored.footage).catch(() => null);
-    if (!take) return setPhase({ name: 'not-stored', retry: () => void keep(unstored) });
+    if (!take) {
+      const retry = (): void => void keep(unstored);
+      const discard = (): void => setAside(unstored.footage, retry);
+      return setPhase({ name: 'not-stored', retry, discard });
+    }
     // If queueing fails the take is still stored, and its own screen offers to send it.
     const isInPhotos = unstored.isFinished && (await sendToJudges(userId, take).catch(() => false));
     onKept({ id: take.id, isInPhotos });
@@ -79,9 +88,8 @@ export function useRecorder(
       isFinished: outcome.ending === 'finished',
     };
     if (outcome.ending !== 'discarded') return keep(unstored);
-    discarded.current = outcome.footage;
     const undo = outcome.seconds >= limits.min ? () => void keep(unstored) : undefined;
-    setPhase({ name: 'ready', lastTake: 'discarded', undo });
+    setAside(outcome.footage, undo);
   }
 
   function start(delaySeconds: number): void {

@@ -78,7 +78,7 @@ export function DeleteEntry({ entry }: { entry: Entry }): ReactNode {
   async function remove(): Promise<void> {
     const agreed = await confirm({
       title: 'Delete this submission?',
-      message: `The app’s copy of the video is deleted for good.${isUnsent(state) ? ' No try is used.' : ''}`,
+      message: `The app’s copy of the video is deleted for good.${isUnsent(state) ? ' No try is used, unless the judges already have it.' : ''}`,
       confirmLabel: 'Delete submission',
       destructive: true,
     });
