@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { Button, confirm, Screen } from '@/components/ui';
+import { useWatch } from '@/features/watch/store';
 import { haptics } from '@/platform/haptics';
 import { radius, space } from '@/theme';
 import { BodyweightPrompt } from '../bodyweight-prompt';
@@ -13,6 +14,9 @@ import { WorkoutTable } from '../table/workout-table';
 import { FinishSheet } from './finish-sheet';
 import { ProgressStrip } from './progress-strip';
 import { RestBar } from './rest-bar';
+
+const WATCH_AWAY =
+  'Your watch is out of reach and may hold sets. Bring it near first: discarding loses them.';
 
 export function ActiveWorkoutScreen(): ReactNode {
   return (
@@ -27,6 +31,7 @@ function ActiveWorkout(): ReactNode {
   const focused = useIsFocused();
   const workout = useStore(active.store, (state) => state.sheet?.workout);
   const resting = useStore(active.store, (state) => state.rest !== null);
+  const isWatchAway = useWatch((watch) => watch.status === 'out-of-reach');
   const [step, setStep] = useState<'logging' | 'reviewing' | 'leaving'>('logging');
 
   /** The screen stays until the change is stored, and comes back as it was if that fails. */
@@ -40,7 +45,8 @@ function ActiveWorkout(): ReactNode {
     );
   }
 
-  async function discard(title: string, message: string): Promise<void> {
+  async function discard(title: string, explanation: string): Promise<void> {
+    const message = isWatchAway ? `${explanation} ${WATCH_AWAY}` : explanation;
     if (!(await confirm({ title, message, confirmLabel: 'Discard workout', destructive: true }))) {
       return;
     }

@@ -91,6 +91,15 @@ export class OpenWorkout extends WorkoutEditor {
     await Promise.all([super.deleteSet(setId), this.skipRest(setId)]);
   }
 
+  override async removeExercise(exerciseId: string): Promise<void> {
+    const sets = this.sheet ? setsIn(this.sheet) : [];
+    const leaving = sets.filter((set) => set.exerciseId === exerciseId);
+    await Promise.all([
+      super.removeExercise(exerciseId),
+      ...leaving.map(({ id }) => this.skipRest(id)),
+    ]);
+  }
+
   /** Lengthens or shortens the rest. One that has run over is lengthened from now. */
   async adjustRest(seconds: number): Promise<void> {
     const { rest } = this.store.getState();
