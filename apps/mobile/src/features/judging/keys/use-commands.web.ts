@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useLayoutEffect, useEffectEvent } from 'react';
 import { commandFor, type CommandHandlers } from './shortcuts';
 
 /**
@@ -36,7 +36,8 @@ export function useCommands(handlers: CommandHandlers, enabled = true): void {
     handler(pressed.key);
   });
 
-  useEffect(() => {
+  // Before the paint, so that a key pressed the moment its control shows is not lost.
+  useLayoutEffect(() => {
     if (!listening) return;
     const listeners = new AbortController();
     const options = { capture: true, signal: listeners.signal };
